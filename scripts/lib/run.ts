@@ -1,0 +1,33 @@
+import type { ChildProcess, SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import spawn from 'cross-spawn';
+import { APP, ROOT } from './paths';
+
+/** Starts a program on this terminal. `options.env` adds to this process's environment. */
+export function launch(command: string, args: string[], options: SpawnOptions = {}): ChildProcess {
+  return spawn(command, args, {
+    cwd: ROOT,
+    stdio: 'inherit',
+    ...options,
+    env: { ...process.env, ...options.env },
+  });
+}
+
+/** Resolves when the program succeeds, and rejects otherwise. */
+export async function finished(child: ChildProcess): Promise<void> {
+  const [code, signal] = await once(child, 'close');
+  if (code !== 0) throw new Error(`${child.spawnargs.join(' ')} ended with ${signal ?? code}`);
+}
+
+export function run(command: string, args: string[], options?: SpawnOptions): Promise<void> {
+  return finished(launch(command, args, options));
+}
+
+/** Starts Expo's command line in the app, cut off from Expo's hosted services. */
+export function expo(args: string[], options: SpawnOptions = {}): ChildProcess {
+  return launch('expo', args, {
+    ...options,
+    cwd: APP,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
+  });
+}
