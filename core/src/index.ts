@@ -1,3 +1,4 @@
+export * from './agent';
 export * from './codes';
 export * from './errors';
 export * from './events';
