@@ -38,9 +38,17 @@
       #root {
         display: flex;
       }
+      /* Lexend's weights are separate families, which must not be emboldened again. */
+      * {
+        font-synthesis-weight: none;
+      }
       :focus-visible {
         outline: 2px solid var(--focus-ring);
         outline-offset: 2px;
+      }
+      /* Only code puts the focus here, as on a dialog's title. */
+      [tabindex='-1']:focus-visible {
+        outline: none;
       }
     </style>
   </head>

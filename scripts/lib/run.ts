@@ -31,3 +31,15 @@ export function expo(args: string[], options: SpawnOptions = {}): ChildProcess {
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
   });
 }
+
+/** Keeps programs running together: when one ends or this process is told to, they all do. */
+export function supervise(children: ChildProcess[]): void {
+  const stopAll = () => children.forEach((child) => child.kill());
+  process.on('SIGINT', stopAll).on('SIGTERM', stopAll).on('exit', stopAll);
+  const ended = children.map(async (child) => {
+    const [code] = await once(child, 'close');
+    process.exitCode ??= code ?? 0;
+    stopAll();
+  });
+  void Promise.all(ended).then(() => process.exit());
+}

@@ -1,0 +1,40 @@
+import type { Config } from 'jest';
+
+/** Packages that ship only as ES modules or uncompiled source. */
+const COMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@legendapp',
+  '@ronradtke',
+  'standard-navigation',
+  'markdown-it',
+  'get-east-asian-width',
+  'entities',
+  'uuid',
+];
+
+function project(platform: 'ios' | 'android') {
+  const babel = {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    // The same code that Metro would make, React Compiler included.
+    caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+  };
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', babel] as [string, typeof babel] },
+    transformIgnorePatterns: [`/node_modules/(?!${COMPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
+  };
+}
+
+const config: Config = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+};
+
+export default config;
