@@ -8,9 +8,8 @@ import type {
 import type { Send } from './http';
 import { roomUrl } from './rooms';
 
-export type PageQuery = ({ before: string } | { after: string } | { around: string }) & {
-  limit?: number;
-};
+export type PageQuery =
+  { before: string } | { after: string } | { around: string } | { aroundSeq: number };
 
 export interface MessagesApi {
   fetchPage(roomId: string, query: PageQuery): Promise<MessagePage>;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
-import type { Device } from '@/sync/ports';
+import type { Device } from './deviceTypes';
 
 export const device: Device = {
   storage: AsyncStorage,

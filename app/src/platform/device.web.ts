@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Device } from '@/sync/ports';
+import type { Device } from './deviceTypes';
 
 const isForeground = (): boolean => document.visibilityState === 'visible';
 

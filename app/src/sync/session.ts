@@ -4,7 +4,7 @@ import { createApi, type Api } from '@/api/client';
 import { hasCode } from '@/api/errors';
 import { createSend, type Access } from '@/api/http';
 import { parseServerUrl } from '@/config/serverUrl';
-import type { Device } from './ports';
+import type { Device } from '@/platform/deviceTypes';
 import { quietly } from './quietly';
 import { keysUnder, REVOKE_PREFIX, SERVER_KEY, SESSION_KEY, wipeUser } from './storage/keys';
 import { areStrings, encodeRecord, readRecord } from './storage/records';

@@ -24,6 +24,8 @@ export interface RoomCopy {
   excerpt: MessagePage | null;
   /** Every visible message with an outcome, oldest first. */
   marked: MarkedMessage[];
+  /** The cache had no space for the oldest outcomes; they return with the next catch-up. */
+  partial?: boolean;
 }
 
 export interface PendingMessage {
@@ -67,3 +69,16 @@ export interface SyncState {
   /** Add to the device's time to get the server's. */
   clockOffsetMs: number;
 }
+
+export const INITIAL_STATE: SyncState = {
+  connection: 'connecting',
+  summaries: null,
+  rooms: {},
+  pending: [],
+  discarded: [],
+  departures: [],
+  drafts: {},
+  present: [],
+  typing: [],
+  clockOffsetMs: 0,
+};

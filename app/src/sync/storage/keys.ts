@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../ports';
+import type { KeyValueStorage } from '@/platform/deviceTypes';
 
 export const SESSION_KEY = 'meeting/session';
 export const SERVER_KEY = 'meeting/server';

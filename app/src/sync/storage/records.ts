@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../ports';
+import type { KeyValueStorage } from '@/platform/deviceTypes';
 
 /** Raise it when a stored shape changes, and convert the older formats in `readRecord`. */
 const FORMAT = 1;

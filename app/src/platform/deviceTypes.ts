@@ -1,4 +1,4 @@
-/** What the sync code needs from the world, so that it runs the same in an app and in a test. */
+/** What the sync code needs from a phone or a browser. */
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -16,17 +16,3 @@ export interface Device {
   /** The key is null when the whole storage was cleared. */
   onOtherTabWrite(listener: (key: string | null) => void): () => void;
 }
-
-export interface Clock {
-  now(): number;
-  /** Returns a function that cancels the timer. */
-  after(delayMs: number, run: () => void): () => void;
-}
-
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  after(delayMs, run) {
-    const timer = setTimeout(run, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
