@@ -1,0 +1,112 @@
+import { setMaxListeners } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Writable } from 'node:stream';
+import { courierFor } from './auth/couriers';
+import { sweepExpired } from './auth/sweep';
+import { oneTimeCodes, type SignIn } from './auth/sign-in';
+import { openStore } from './db/open';
+import type { Store } from './db/store';
+import { buildApp, type App } from './http/app';
+import { sendSecurityHeaders } from './http/headers';
+import { Limits } from './limits/limits';
+import { createLog } from './log';
+import { Hub } from './realtime/hub';
+import { createIo } from './realtime/io';
+import { Presence } from './realtime/presence';
+import { connectRedis } from './realtime/redis';
+import { serveSockets } from './realtime/sockets';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { describeCause, StartupError } from './startup-error';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Ends polls and sockets, finishes the requests under way, and closes the database. */
+  close(): Promise<void>;
+}
+
+/** What a test may swap or watch. No setting reaches these. */
+export interface Parts {
+  openStore?: typeof openStore;
+  signIn?: SignIn;
+  terminal?: Writable;
+  logs?: Writable;
+  beforeRoutes?: (app: App) => void;
+}
+
+const SHUTDOWN_GRACE_MS = 5000;
+
+export async function startServer(settings: Settings, parts: Parts = {}): Promise<RunningServer> {
+  const undo: (() => unknown)[] = [];
+  let closed: Promise<void> | undefined;
+  const close = (): Promise<void> =>
+    (closed ??= (async () => {
+      for (const step of undo.reverse()) await step();
+    })());
+
+  try {
+    const log = createLog(settings.logLevel, parts.logs ?? process.stderr);
+    const store: Store = await (parts.openStore ?? openStore)(settings, log);
+    undo.push(() => store.close());
+    const redis = settings.redisUrl ? await connectRedis(settings.redisUrl, log) : undefined;
+    undo.push(() => redis?.close());
+    undo.push(sweepExpired(store, log));
+
+    const http = createServer();
+    let port = settings.port;
+    const publicUrl = (): string => settings.publicUrl ?? `http://localhost:${port}`;
+    const io = createIo(redis);
+    const hub = new Hub(io, log, redis);
+    const presence = new Presence(io, store, log, redis !== undefined);
+    undo.push(() => presence.close());
+    const limits = new Limits(settings.rateLimitFactor, redis?.commands);
+    const courier = courierFor(settings, parts.terminal ?? process.stdout, log);
+    const signIn = parts.signIn ?? oneTimeCodes(store, courier, publicUrl);
+    const shutdown = new AbortController();
+    const closing = shutdown.signal;
+    setMaxListeners(0, closing);
+    const services = { settings, publicUrl, store, limits, hub, presence, signIn, log, closing };
+
+    const app = await buildApp(http, services, parts.beforeRoutes);
+    io.attach(http);
+    serveSockets(io, services);
+    sendSecurityHeaders(http, io, publicUrl());
+    undo.push(async () => {
+      shutdown.abort();
+      io.engine.close();
+      await drain(app, http);
+    });
+
+    await app.listen({ port, host: settings.host }).catch((error: unknown) => {
+      throw new StartupError(listenProblem(error, settings));
+    });
+    const bound = http.address() as AddressInfo;
+    port = bound.port;
+    return { url: ownUrl(bound), services, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+/** A kept-alive connection is idle only once its answer is out, so look more than once. */
+async function drain(app: App, http: Server): Promise<void> {
+  const idle = setInterval(() => http.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(deadline);
+}
+
+function ownUrl({ address, family, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+function listenProblem(error: unknown, { host, port }: Settings): string {
+  return (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
+    ? `Port ${port} is already in use. Stop what holds it, or set PORT to another.`
+    : `Can't listen on ${host}:${port} (${describeCause(error)}). Check HOST and PORT.`;
+}

@@ -1,0 +1,4 @@
+export * from './client';
+export * from './meeting';
+export * from './server';
+export * from './stand-ins';
