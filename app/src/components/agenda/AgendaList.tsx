@@ -1,0 +1,88 @@
+import type { AgendaItem } from '@meeting/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, ErrorText, Hint, Icon, Row, Text, Touchable } from '@/components/controls';
+import { useCanMoveAgenda, useCountdown, useMoveAgenda } from '@/hooks/useAgenda';
+import { useRoom } from '@/hooks/useRoom';
+import { useTask } from '@/hooks/useTask';
+import { closeSheet } from '@/stores/sheet';
+import { SIZE } from '@/theme';
+import { outcomesUnder } from '@/utils/outcomes';
+
+function ItemLine({ item, currentIndex }: { item: AgendaItem; currentIndex: number }): ReactNode {
+  const { t } = useTranslation();
+  const count = outcomesUnder(
+    useRoom((copy) => copy.marked),
+    item,
+  ).length;
+  const countdown = useCountdown();
+  const current = item.position === currentIndex;
+  const otherIcon = item.position < currentIndex ? 'checkmark' : 'ellipse-outline';
+  return (
+    <>
+      <Icon name={current ? 'play' : otherIcon} size={16} colour={current ? 'action' : 'quiet'} />
+      <Column gap={0} fill>
+        <Text variant="detail" colour={current ? 'text' : 'quiet'}>
+          {item.title}
+        </Text>
+        {count > 0 && (
+          <Text variant="caption" colour="decision">
+            {t('agenda.outcomes', { count })}
+          </Text>
+        )}
+      </Column>
+      {current && countdown ? (
+        <Text variant="tag" colour={countdown.overtime ? 'danger' : 'action'}>
+          {countdown.text}
+        </Text>
+      ) : (
+        item.durationMin !== null && <Hint>{t('time.minutes', { minutes: item.durationMin })}</Hint>
+      )}
+    </>
+  );
+}
+
+/** The whole agenda. The host of a live room can go to any item. */
+export function AgendaList(): ReactNode {
+  const agenda = useRoom((copy) => copy.agenda);
+  const currentIndex = useRoom(({ room }) => room.currentAgendaIndex);
+  const canMove = useCanMoveAgenda();
+  const moveAgenda = useMoveAgenda();
+  const task = useTask();
+  return (
+    <Column gap={0}>
+      {agenda.map((item) => {
+        const line = <ItemLine item={item} currentIndex={currentIndex} />;
+        const shared = {
+          'aria-current': item.position === currentIndex && ('step' as const),
+          style: styles.item,
+        };
+        return canMove ? (
+          <Touchable
+            key={item.id}
+            {...shared}
+            onPress={() => task.run(() => moveAgenda(item.position).then(closeSheet))}
+          >
+            {line}
+          </Touchable>
+        ) : (
+          <Row key={item.id} {...shared}>
+            {line}
+          </Row>
+        );
+      })}
+      <ErrorText>{task.error}</ErrorText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    minHeight: SIZE.target,
+    gap: 10,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
+});

@@ -1,0 +1,57 @@
+import type { MarkedMessage } from '@meeting/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hint, Panel, Section, Text } from '@/components/controls';
+import { OutcomeLine } from '@/components/outcome/OutcomeLine';
+import { useAgendaHeading } from '@/hooks/useAgenda';
+import { useRoom, useRoomId } from '@/hooks/useRoom';
+import { filterOutcomes, groupByAgenda, sortByDueDate } from '@/utils/outcomes';
+
+function Group({ title, messages }: { title: string; messages: MarkedMessage[] }): ReactNode {
+  const navigation = useNavigation();
+  const roomId = useRoomId();
+  const open = (message: string): void =>
+    navigation.dispatch(StackActions.push('Room', { roomId, message }));
+  if (messages.length === 0) return null;
+  return (
+    <Panel gap={0} role="group" aria-label={title}>
+      <Text role="heading" aria-level={3} variant="strong">
+        {title}
+      </Text>
+      {messages.map((message) => (
+        <OutcomeLine key={message.id} message={message} onOpen={open} />
+      ))}
+    </Panel>
+  );
+}
+
+/** Sorts the outcomes that this device already has. It makes no request. */
+export function AssistantPreview(): ReactNode {
+  const { t } = useTranslation();
+  const heading = useAgendaHeading();
+  const marked = useRoom((copy) => copy.marked);
+  const agenda = useRoom((copy) => copy.agenda);
+  const participants = useRoom((copy) => copy.participants);
+  const open = sortByDueDate(filterOutcomes(marked, 'open'));
+  if (marked.length === 0) return <Hint>{t('assistant.empty')}</Hint>;
+  return (
+    <>
+      <Section title={t('assistant.byAgenda')}>
+        {groupByAgenda(marked, agenda).map(({ item, messages }) => (
+          <Group key={item?.id ?? 'none'} title={heading(item)} messages={messages} />
+        ))}
+      </Section>
+      <Section title={t('assistant.byAssignee')}>
+        {open.length === 0 && <Hint>{t('filters.empty.open')}</Hint>}
+        {participants.map(({ id, name }) => (
+          <Group
+            key={id}
+            title={name}
+            messages={open.filter(({ outcome }) => outcome.assigneeParticipantId === id)}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Text } from '@/components/controls';
+import { useIsHost, useRoom } from '@/hooks/useRoom';
+import { useTask } from '@/hooks/useTask';
+import { sync } from '@/stores/sync';
+import { SIZE } from '@/theme';
+
+/** Says why the composer is off, and offers the host the way back. */
+export function ReadOnlyNotice({ reason }: { reason: string }): ReactNode {
+  const { t } = useTranslation();
+  const { id, status } = useRoom((copy) => copy.room);
+  const isHost = useIsHost();
+  const task = useTask();
+  const move = status === 'paused' ? 'resume' : 'reopen';
+  return (
+    <Row style={styles.notice}>
+      <Text variant="small" colour={task.error ? 'danger' : 'quiet'}>
+        {task.error ?? reason}
+      </Text>
+      {isHost && (
+        <Button
+          variant="plain"
+          colour="action"
+          label={t(`moves.${move}`)}
+          busy={task.busy}
+          onPress={() => task.run(() => sync.moveStatus(id, move))}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { minHeight: SIZE.target, justifyContent: 'space-between', paddingLeft: 18 },
+});

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Text } from './Text';
+
+export function ErrorText({ id, children }: { id?: string; children?: string | null }): ReactNode {
+  if (!children) return null;
+  return (
+    <Text id={id} role="alert" aria-live="assertive" variant="small" colour="danger">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,79 @@
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Text } from '@/components/controls';
+import { useTask } from '@/hooks/useTask';
+import { announce } from '@/platform/announce';
+import { hideToast, useToast, type Toast } from '@/stores/toast';
+import { RADIUS, SIZE, themedStyles } from '@/theme';
+import { SlideIn } from './SlideIn';
+
+const SHOWN_MS = 3000;
+const OFFERED_MS = 10_000;
+
+function ToastBar({ toast }: { toast: Toast }): ReactNode {
+  const styles = useStyles();
+  const task = useTask();
+  const { offer } = toast;
+  const text = task.error ?? toast.text;
+
+  useEffect(() => {
+    announce(text);
+    const timer = setTimeout(hideToast, toast.offer ? OFFERED_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, text]);
+
+  return (
+    <SlideIn testID="toast" style={[styles.bar, offer && styles.withOffer]}>
+      <Text variant="detail" colour={task.error ? 'danger' : 'text'} style={styles.text}>
+        {text}
+      </Text>
+      {offer && (
+        <Button
+          variant="plain"
+          colour="action"
+          label={offer.label}
+          busy={task.busy}
+          onPress={() => task.run(() => offer.accept().then(hideToast))}
+        />
+      )}
+    </SlideIn>
+  );
+}
+
+/** Under the header and the filters, where neither the keyboard nor the newest message is. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const toast = useToast((state) => state.toast);
+  const top = useSafeAreaInsets().top + SIZE.header + SIZE.control + 8;
+  if (!toast) return null;
+  return (
+    <View style={[styles.lane, { top }]}>
+      <ToastBar key={toast.text} toast={toast} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ raised, outline }) => ({
+  lane: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderColor: outline,
+    borderRadius: RADIUS.panel,
+    backgroundColor: raised,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+  },
+  withOffer: { paddingRight: 6 },
+  text: { paddingVertical: 10 },
+}));

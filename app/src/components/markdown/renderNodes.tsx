@@ -1,0 +1,147 @@
+import {
+  AstRenderer,
+  type ASTNode,
+  type RenderFunction,
+  type RenderRules,
+} from '@ronradtke/react-native-markdown-display';
+import { Fragment, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+  type Role,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import { FACES, PALETTES, TYPE } from '@/theme';
+import { Link } from './Link';
+import { Mentions } from './Mentions';
+import { Prose } from './Prose';
+
+const COLUMN_WIDTH = 120;
+
+// Greys that suit the canvas, a panel and the inverted bubble, in both schemes.
+const WASH = PALETTES.dark.wash;
+const RULE = 'rgba(140, 140, 140, 0.4)';
+
+const styles = StyleSheet.create({
+  blocks: { gap: 8 },
+  list: { gap: 2 },
+  item: { flexDirection: 'row', gap: 8 },
+  marker: { flexShrink: 0, minWidth: 12, textAlign: 'right' },
+  itemBody: { flexShrink: 1, gap: 2 },
+  quote: { gap: 8, paddingLeft: 12, borderLeftWidth: 3, borderColor: RULE },
+  rule: { height: 1, marginVertical: 4, backgroundColor: RULE },
+  strong: FACES.strong,
+  em: { fontStyle: 'italic' },
+  struck: { textDecorationLine: 'line-through' },
+  codeSpan: { ...FACES.mono, fontSize: 14, backgroundColor: WASH },
+  codeBlock: { flexGrow: 0, borderRadius: 4, backgroundColor: WASH },
+  code: { flexShrink: 0, maxWidth: undefined, padding: 12 },
+  table: { flexGrow: 0 },
+  tableRow: { flexDirection: 'row', borderBottomWidth: 1, borderColor: RULE },
+  cell: { flexGrow: 1, width: COLUMN_WIDTH, paddingVertical: 6, paddingRight: 12 },
+  tableBody: { flexGrow: 1, flexDirection: 'column' },
+});
+
+const block = (style?: ViewStyle, role?: Role): RenderFunction =>
+  function Block(node, children) {
+    return (
+      <View key={node.key} role={role} style={style}>
+        {children}
+      </View>
+    );
+  };
+
+const span = (style: TextStyle): RenderFunction =>
+  function Span(node, children) {
+    return (
+      <Text key={node.key} style={style}>
+        {children}
+      </Text>
+    );
+  };
+
+const unwrapped: RenderFunction = (node, children) => (
+  <Fragment key={node.key}>{children}</Fragment>
+);
+
+/** Wide code and tables scroll sideways by themselves, and never widen the message. */
+const code: RenderFunction = (node) => (
+  <ScrollView key={node.key} horizontal tabIndex={0} style={styles.codeBlock}>
+    <Prose variant="code" style={styles.code}>
+      {node.content.replace(/\n$/, '')}
+    </Prose>
+  </ScrollView>
+);
+
+function variantUnder(parent: ASTNode | undefined): keyof typeof TYPE {
+  if (parent?.type === 'heading1' || parent?.type === 'heading2') return 'heading';
+  if (parent?.type.startsWith('heading') || parent?.type === 'th') return 'strong';
+  return 'body';
+}
+
+const rules: RenderRules = {
+  body: block(styles.blocks),
+  paragraph: unwrapped,
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, unwrapped])),
+  textgroup: (node, children, [parent]) => (
+    <Prose key={node.key} variant={variantUnder(parent)}>
+      {children}
+    </Prose>
+  ),
+  text: ({ key, content }) =>
+    /[@＠]/.test(content) ? <Mentions key={key} text={content} /> : content,
+  softbreak: () => '\n',
+  strong: span(styles.strong),
+  em: span(styles.em),
+  s: span(styles.struck),
+  code_inline: ({ key, content }) => (
+    <Text key={key} style={styles.codeSpan}>
+      {content}
+    </Text>
+  ),
+  link: ({ key, attributes }, children) => (
+    <Link key={key} address={attributes.href}>
+      {children}
+    </Link>
+  ),
+  fence: code,
+  code_block: code,
+  blockquote: block(styles.quote),
+  hr: block(styles.rule),
+  bullet_list: block(styles.list, 'list'),
+  ordered_list: block(styles.list, 'list'),
+  list_item: (node, children, [list]) => (
+    <View key={node.key} role="listitem" style={styles.item}>
+      <Prose style={styles.marker}>
+        {list?.type === 'ordered_list'
+          ? `${Number(list.attributes.start ?? 1) + node.index}.`
+          : '•'}
+      </Prose>
+      <View style={styles.itemBody}>{children}</View>
+    </View>
+  ),
+  table: (node, children) => (
+    <ScrollView
+      key={node.key}
+      horizontal
+      tabIndex={0}
+      style={styles.table}
+      contentContainerStyle={styles.tableBody}
+    >
+      <View role="table">{children}</View>
+    </ScrollView>
+  ),
+  thead: unwrapped,
+  tbody: unwrapped,
+  tr: block(styles.tableRow, 'row'),
+  th: block(styles.cell, 'columnheader'),
+  td: block(styles.cell, 'cell'),
+};
+
+const renderer = new AstRenderer(rules, {});
+
+export const renderNodes = (nodes: ASTNode[]): ReactNode =>
+  renderer.renderNode({ type: 'body', key: 'body', children: nodes }, []);

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/controls';
+import { SIZE, type Colour } from '@/theme';
+
+const FOLDED_HEIGHT = 336;
+
+/** Cuts tall content short. The button takes its room from the content, so nothing moves. */
+export function Fold({ colour, children }: { colour: Colour; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const [tall, setTall] = useState(false);
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <View style={!open && [styles.clipped, tall && styles.folded]}>
+        <View
+          onLayout={(event) =>
+            setTall(event.nativeEvent.layout.height > FOLDED_HEIGHT + SIZE.target)
+          }
+        >
+          {children}
+        </View>
+      </View>
+      {tall && (
+        <Button
+          variant="plain"
+          colour={colour}
+          icon={open ? 'chevron-up' : 'chevron-down'}
+          label={open ? t('message.showLess') : t('message.showMore')}
+          onPress={() => setOpen(!open)}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a phone, `scroll` lets the content measure its whole height, and clips it as `hidden` would.
+  clipped: {
+    maxHeight: FOLDED_HEIGHT + SIZE.target,
+    overflow: Platform.select({ web: 'hidden', default: 'scroll' }),
+  },
+  folded: { maxHeight: FOLDED_HEIGHT },
+  button: { alignSelf: 'flex-start', marginLeft: -10 },
+});

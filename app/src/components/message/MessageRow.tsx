@@ -1,0 +1,125 @@
+import { isMarked, type Message } from '@meeting/core';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorText, Row, Text } from '@/components/controls';
+import { InkContext } from '@/components/markdown/Prose';
+import { MessageText } from '@/components/markdown/MessageText';
+import { OutcomeTag } from '@/components/outcome/OutcomeTag';
+import { Proposal } from '@/components/outcome/Proposal';
+import { useRoomSheet } from '@/components/room/RoomScope';
+import { useIsOffline, useRoom } from '@/hooks/useRoom';
+import { useTask } from '@/hooks/useTask';
+import { useWithheldText } from '@/hooks/useWithheldText';
+import type { Point } from '@/stores/sheet';
+import { RADIUS, themedStyles } from '@/theme';
+import { Byline } from './Byline';
+import { Fold } from './Fold';
+import { MessageMenu } from './MessageMenu';
+import { MessageSurface } from './MessageSurface';
+import { MessageTools } from './MessageTools';
+import { SystemLine } from './SystemLine';
+
+interface Props {
+  message: Message;
+  pending?: boolean;
+  highlighted?: boolean;
+  /** Given in a filtered list, where the row shows an outcome's summary and leads to its context. */
+  onOpen?: (messageId: string) => void;
+}
+
+function SpokenMessage({ message, pending, highlighted, onOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { outcome } = message;
+  const inBubble = useRoom(({ me }) => me === message.participantId) && !outcome;
+  const offline = useIsOffline();
+  const openSheet = useRoomSheet();
+  const task = useTask();
+  const [attended, setAttended] = useState(false);
+
+  const ink = inBubble ? 'onInverse' : 'text';
+  const showInContext = onOpen && (() => onOpen(message.id));
+  const openMenu = (at?: Point): void =>
+    openSheet(<MessageMenu opened={message} onShowInContext={showInContext} />, at);
+  const onMenu = pending ? undefined : openMenu;
+  const waiting = offline ? t('message.pending') : t('message.sending');
+
+  return (
+    <MessageSurface
+      onMenu={onMenu}
+      onPress={showInContext}
+      onAttention={setAttended}
+      style={[
+        styles.row,
+        outcome && [styles.panel, styles[outcome.type]],
+        highlighted && styles.highlighted,
+      ]}
+    >
+      <Row aria-current={highlighted} style={inBubble && styles.fromRight}>
+        <Byline
+          message={message}
+          note={pending ? waiting : undefined}
+          dated={Boolean(onOpen)}
+          onMenu={onMenu}
+        />
+        {attended && !pending && <MessageTools message={message} task={task} onMenu={openMenu} />}
+      </Row>
+      <View style={inBubble && [styles.bubble, pending && styles.pending]}>
+        <InkContext value={ink}>
+          <Fold colour={ink}>
+            <MessageText body={(onOpen && outcome?.summary) || message.body} />
+          </Fold>
+        </InkContext>
+      </View>
+      {!onOpen && outcome?.summary && <Text variant="detail">{outcome.summary}</Text>}
+      {isMarked(message) && <OutcomeTag message={message} task={task} />}
+      {!outcome && message.proposes && (
+        <Proposal message={message} type={message.proposes} task={task} />
+      )}
+      <ErrorText>{task.error}</ErrorText>
+    </MessageSurface>
+  );
+}
+
+export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
+  const styles = useStyles();
+  const { system, body } = props.message;
+  const withheld = useWithheldText(props.message);
+  if (system) return <SystemLine note={system} english={body} />;
+  if (withheld === null) return <SpokenMessage {...props} />;
+  return (
+    <View role="article" style={styles.row}>
+      <Text variant="detail" colour="quiet" style={styles.withheld}>
+        {withheld}
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse }) => ({
+  row: { gap: 2, paddingHorizontal: 10, paddingVertical: 8, borderRadius: RADIUS.control },
+  panel: {
+    marginVertical: 4,
+    paddingLeft: 12,
+    paddingVertical: 10,
+    borderLeftWidth: 4,
+    backgroundColor: panel,
+  },
+  decision: { borderColor: decisionEdge },
+  action: { borderColor: accent },
+  highlighted: { backgroundColor: glow },
+  fromRight: { flexDirection: 'row-reverse' },
+  bubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    marginTop: 2,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderRadius: RADIUS.bubble,
+    borderBottomRightRadius: 6,
+    backgroundColor: inverse,
+  },
+  pending: { opacity: 0.65 },
+  withheld: { fontStyle: 'italic' },
+}));

@@ -1,0 +1,48 @@
+import { REPORT_REASONS, type Message, type ReportReason } from '@meeting/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Choice, ErrorText, Field } from '@/components/controls';
+import { Sheet } from '@/components/sheet';
+import { useTask } from '@/hooks/useTask';
+import { useTextField } from '@/hooks/useTextField';
+import { api } from '@/stores/session';
+import { closeSheet, openSheet } from '@/stores/sheet';
+
+export function ReportSheet({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState<ReportReason>();
+  const [tried, setTried] = useState(false);
+  const { check, ...note } = useTextField('reportNote', { optional: true });
+  const task = useTask();
+
+  const submit = (): void => {
+    setTried(true);
+    if (!check() || !reason) return;
+    task.run(async () => {
+      await api.report(message.roomId, message.id, {
+        reason,
+        note: note.value.trim() || undefined,
+      });
+      openSheet(
+        <Sheet title={t('report.sent')} body={t('report.sentBody')}>
+          <Button label={t('common.done')} onPress={closeSheet} />
+        </Sheet>,
+      );
+    });
+  };
+
+  return (
+    <Sheet title={t('report.title')} quote={message.body}>
+      <Choice
+        label={t('report.reason')}
+        options={REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
+        value={reason}
+        onChange={setReason}
+        error={tried && !reason ? t('report.reasonProblem') : null}
+      />
+      <Field label={t('report.note')} multiline numberOfLines={3} {...note} />
+      <ErrorText>{task.error}</ErrorText>
+      <Button variant="main" label={t('report.send')} busy={task.busy} onPress={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { outcomeText, type MarkedMessage } from '@meeting/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, ErrorText, Row, Text, Touchable } from '@/components/controls';
+import { useParticipant } from '@/hooks/useRoom';
+import { useTask } from '@/hooks/useTask';
+import { useWithheldText } from '@/hooks/useWithheldText';
+import { plainText } from '@/utils/markdown';
+import { OutcomeFacts } from './OutcomeFacts';
+import { OutcomeMark } from './OutcomeMark';
+
+interface Props {
+  message: MarkedMessage;
+  onOpen: (messageId: string) => void;
+}
+
+/** An outcome in brief, for the side pane and the assistant. */
+export function OutcomeLine({ message, onOpen }: Props): ReactNode {
+  const withheld = useWithheldText(message);
+  const assignee = useParticipant(message.outcome.assigneeParticipantId);
+  const task = useTask();
+  return (
+    <Row gap={4} style={styles.line}>
+      <View style={styles.mark}>
+        {withheld === null && <OutcomeMark message={message} task={task} />}
+      </View>
+      <Touchable onPress={() => onOpen(message.id)} style={styles.words}>
+        <Column gap={0} fill>
+          <Text variant="detail" colour={withheld ? 'quiet' : 'text'} numberOfLines={3}>
+            {withheld ?? plainText(outcomeText(message))}
+          </Text>
+          <OutcomeFacts outcome={message.outcome} before={assignee?.name} />
+          <ErrorText>{task.error}</ErrorText>
+        </Column>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  mark: { zIndex: 1, width: 18, marginTop: 13 },
+  words: { flex: 1, paddingHorizontal: 6, paddingVertical: 12, marginBottom: -8 },
+});

@@ -1,0 +1,79 @@
+import { OUTCOME_TYPES, type Message, type OutcomeType } from '@meeting/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Choice, ErrorText, Field } from '@/components/controls';
+import { Sheet } from '@/components/sheet';
+import { useActiveParticipants } from '@/hooks/useRoom';
+import { useTask } from '@/hooks/useTask';
+import { useTextField } from '@/hooks/useTextField';
+import { closeSheet } from '@/stores/sheet';
+import { sync } from '@/stores/sync';
+import { plainText } from '@/utils/markdown';
+import { AssigneeChoice } from './AssigneeChoice';
+import { DueDateChoice } from './DueDateChoice';
+import { OUTCOME_LOOK } from './look';
+
+interface Props {
+  message: Message;
+  initialType: OutcomeType;
+}
+
+export function OutcomeSheet({ message, initialType }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { roomId, id, outcome } = message;
+  const [type, setType] = useState(initialType);
+  const [chosenId, setChosenId] = useState(outcome?.assigneeParticipantId);
+  const [dueDate, setDueDate] = useState(outcome?.dueDate ?? null);
+  const [tried, setTried] = useState(false);
+  const { check, ...summary } = useTextField('summary', {
+    initial: outcome?.summary ?? '',
+    optional: true,
+  });
+  const task = useTask();
+  // Someone who has gone, even while this sheet is open, can't take the action.
+  const assigneeId = useActiveParticipants().find((participant) => participant.id === chosenId)?.id;
+  const lacksAssignee = type === 'action' && assigneeId === undefined;
+
+  const save = (): void => {
+    setTried(true);
+    if (!check() || lacksAssignee) return;
+    const action = type === 'action' && { assigneeParticipantId: assigneeId, dueDate };
+    const input = { type, summary: summary.value.trim() || null, ...action };
+    task.run(() => sync.markOutcome(roomId, id, input).then(closeSheet));
+  };
+
+  return (
+    <Sheet
+      title={outcome ? t('outcome.edit') : t(`outcome.mark.${type}`)}
+      quote={plainText(message.body)}
+    >
+      {outcome && (
+        <Choice
+          label={t('outcome.type')}
+          options={OUTCOME_TYPES.map((value) => ({
+            value,
+            label: t(`outcome.${value}`),
+            icon: OUTCOME_LOOK[value].icon,
+          }))}
+          value={type}
+          onChange={setType}
+        />
+      )}
+      {type === 'action' && (
+        <>
+          <AssigneeChoice value={assigneeId} onChange={setChosenId} />
+          <DueDateChoice value={dueDate} onChange={setDueDate} />
+        </>
+      )}
+      <Field
+        label={t('outcome.summary')}
+        placeholder={t('outcome.summaryPlaceholder')}
+        enterKeyHint="done"
+        onSubmitEditing={save}
+        {...summary}
+      />
+      <ErrorText>{tried && lacksAssignee ? t('outcome.assigneeProblem') : task.error}</ErrorText>
+      <Button variant="main" label={t('common.save')} busy={task.busy} onPress={save} />
+    </Sheet>
+  );
+}

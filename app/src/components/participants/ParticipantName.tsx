@@ -1,0 +1,37 @@
+import type { Participant } from '@meeting/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dot, Row, Text } from '@/components/controls';
+import { useRoom } from '@/hooks/useRoom';
+import { useSync } from '@/stores/sync';
+import type { TypeVariant } from '@/theme';
+import { KindBadge } from './KindBadge';
+
+const useIsPresent = (id: string): boolean => useSync(({ present }) => present.includes(id));
+
+export function usePresenceText({ id, kind, invited }: Participant): string {
+  const { t } = useTranslation();
+  const present = useIsPresent(id);
+  if (kind === 'human') return t(`participants.presence.${present ? 'here' : 'away'}`);
+  if (invited) return t('participants.presence.invited');
+  return t(`participants.presence.${present ? 'listening' : 'idle'}`);
+}
+
+interface Props {
+  participant: Participant;
+  variant: TypeVariant;
+}
+
+export function ParticipantName({ participant: { id, name, kind }, variant }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isMe = useRoom(({ me }) => me === id);
+  return (
+    <Row style={{ flexShrink: 1 }}>
+      <Dot lit={useIsPresent(id)} />
+      <Text variant={variant} numberOfLines={1}>
+        {isMe ? t('participants.me', { name }) : name}
+      </Text>
+      <KindBadge kind={kind} />
+    </Row>
+  );
+}

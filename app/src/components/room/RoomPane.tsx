@@ -1,0 +1,101 @@
+import type { Participant } from '@meeting/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AgendaList } from '@/components/agenda/AgendaList';
+import { Button, Hint, Row, Section } from '@/components/controls';
+import { OutcomeLine } from '@/components/outcome/OutcomeLine';
+import { ParticipantName, usePresenceText } from '@/components/participants/ParticipantName';
+import { useOpenMessage } from '@/hooks/useOpenMessage';
+import { useActiveParticipants, useRoom } from '@/hooks/useRoom';
+import { SIZE, themedStyles } from '@/theme';
+import { filterOutcomes, type OutcomeFilter } from '@/utils/outcomes';
+
+/** The pane lists the newest outcomes; a filter has them all. */
+const MOST_LISTED = 8;
+
+interface Props {
+  onFilter: (filter: OutcomeFilter) => void;
+}
+
+function Outcomes({ filter, onFilter }: Props & { filter: OutcomeFilter }): ReactNode {
+  const { t } = useTranslation();
+  const messages = filterOutcomes(
+    useRoom((copy) => copy.marked),
+    filter,
+  );
+  const openMessage = useOpenMessage();
+  return (
+    <Section title={t(`filters.${filter}`)} gap={0}>
+      {messages.length === 0 && <Hint>{t(`filters.empty.${filter}`)}</Hint>}
+      {messages.slice(-MOST_LISTED).map((message) => (
+        <OutcomeLine key={message.id} message={message} onOpen={openMessage} />
+      ))}
+      {messages.length > MOST_LISTED && (
+        <Button
+          variant="plain"
+          colour="action"
+          label={t('filters.seeAll', { total: messages.length })}
+          onPress={() => onFilter(filter)}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Attendee({ participant }: { participant: Participant }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row style={styles.attendee}>
+      <ParticipantName participant={participant} variant="detail" />
+      <Row>
+        <Hint>{usePresenceText(participant)}</Hint>
+      </Row>
+    </Row>
+  );
+}
+
+/** The wide layout's right-hand pane. */
+export function RoomPane({ onFilter }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const participants = useActiveParticipants();
+  const { top } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      role="complementary"
+      aria-label={t('room.details')}
+      tabIndex={0}
+      style={styles.pane}
+      contentContainerStyle={[styles.content, { paddingTop: top + 22 }]}
+    >
+      <Section title={t('agenda.title')}>
+        <AgendaList />
+      </Section>
+      <Outcomes filter="decisions" onFilter={onFilter} />
+      <Outcomes filter="open" onFilter={onFilter} />
+      <Section title={t('participants.title')} gap={0}>
+        {participants.map((participant) => (
+          <Attendee key={participant.id} participant={participant} />
+        ))}
+        {participants.some(({ kind }) => kind === 'agent') && (
+          <Hint>{t('participants.agentsRead')}</Hint>
+        )}
+      </Section>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ line }) => ({
+  pane: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: SIZE.pane,
+    borderLeftWidth: 1,
+    borderColor: line,
+    outlineOffset: -2,
+  },
+  content: { gap: 24, padding: 20 },
+  attendee: { minHeight: 32, justifyContent: 'space-between' },
+}));

@@ -1,0 +1,36 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseServerUrl } from '@/config/serverUrl';
+import { Confirm, Sheet } from '@/components/sheet';
+import { HandOverButton } from '@/components/signIn/HandOverButton';
+import { useGoTo } from '@/hooks/useGoTo';
+import { forgetInvite } from '@/stores/links';
+import { useSession } from '@/stores/session';
+import { sync } from '@/stores/sync';
+import type { SecretLink } from '@/utils/secretLink';
+
+/** An opened invite link. Joining needs a press. */
+export function InviteOffer({ invite }: { invite: SecretLink }): ReactNode {
+  const { t } = useTranslation();
+  const goTo = useGoTo();
+  const { secret, server } = invite;
+  // The code must never go to a server other than its own.
+  const elsewhere = useSession(
+    ({ serverUrl }) => server !== null && parseServerUrl(server) !== serverUrl,
+  );
+
+  useEffect(() => () => forgetInvite(invite), [invite]);
+
+  if (elsewhere)
+    return <Sheet title={t('join.title')} body={t('join.otherServer', { server: server ?? '' })} />;
+  return (
+    <Confirm
+      title={t('join.title')}
+      body={t('join.body')}
+      label={t('join.action')}
+      onConfirm={() => sync.joinRoom(secret).then(goTo.room)}
+    >
+      <HandOverButton inviteCode={secret} />
+    </Confirm>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SlideIn } from '@/components/frame/SlideIn';
+import { useLayout } from '@/hooks/useLayout';
+import { AboveKeyboard } from '@/platform/keyboard';
+import { closeSheet, useSheet, type OpenSheet, type Point } from '@/stores/sheet';
+import { RADIUS, SIZE, themedStyles } from '@/theme';
+import { SHEET_TITLE_ID } from './Sheet';
+
+const MARGIN = 8;
+
+/** Opens towards the middle of the window, where there is room. */
+function beside({ x, y }: Point, width: number, height: number): ViewStyle {
+  const left = Math.max(MARGIN, x < width / 2 ? x : x - SIZE.sidebar);
+  const side = y < height / 2 ? { top: y } : { bottom: height - y };
+  const maxHeight = Math.max(y, height - y) - MARGIN;
+  return { position: 'absolute', width: SIZE.sidebar, left, ...side, maxHeight };
+}
+
+function SheetFrame({ content, at }: OpenSheet): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { hasSidebar } = useLayout();
+  const popover = hasSidebar && at && beside(at, width, height);
+  const shape = hasSidebar ? styles.dialog : [styles.bottom, { paddingBottom: insets.bottom }];
+  return (
+    <AboveKeyboard style={[styles.stage, hasSidebar && styles.centred, !popover && styles.scrim]}>
+      <SlideIn
+        onAccessibilityEscape={closeSheet}
+        style={[styles.surface, shape, popover || { marginTop: insets.top + 24 }]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+      </SlideIn>
+      {/* Last, so that the focus starts in the sheet. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.backdrop} />
+    </AboveKeyboard>
+  );
+}
+
+/** Shows the open sheet: from the bottom on a phone, and as a dialog or popover when wide. */
+export function SheetHost(): ReactNode {
+  const sheet = useSheet((state) => state.sheet);
+  if (!sheet) return null;
+  return (
+    <Modal
+      // A new dialog moves the browser's focus into it; iOS must keep the modal it has.
+      key={Platform.select({ web: sheet.id })}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-labelledby={SHEET_TITLE_ID}
+      onRequestClose={closeSheet}
+    >
+      <SheetFrame key={sheet.id} {...sheet} />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ scrim, canvas, line }) => ({
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: 24 },
+  scrim: { backgroundColor: scrim },
+  backdrop: { ...StyleSheet.absoluteFill, cursor: 'auto' },
+  surface: { zIndex: 1, flexShrink: 1, overflow: 'hidden', backgroundColor: canvas },
+  bottom: { borderTopLeftRadius: RADIUS.bubble, borderTopRightRadius: RADIUS.bubble },
+  dialog: {
+    width: SIZE.form + 60,
+    borderWidth: 1,
+    borderColor: line,
+    borderRadius: RADIUS.panel,
+    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.25)',
+  },
+}));

@@ -1,0 +1,3 @@
+export * from './Confirm';
+export * from './Menu';
+export * from './Sheet';

@@ -1,0 +1,56 @@
+import { SIGN_IN_CODE_LENGTH, cleanSignInCode, type CodeDelivery } from '@meeting/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Field, Notice } from '@/components/controls';
+import { useTask } from '@/hooks/useTask';
+import { requestCode, signIn } from '@/stores/session';
+import { SignInStep } from './SignInStep';
+
+interface Props {
+  email: string;
+  delivery: CodeDelivery;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, delivery, onBack }: Props): ReactNode {
+  const { t, i18n } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [note, setNote] = useState<'short' | 'resent' | null>(null);
+  const task = useTask();
+
+  const submit = (): void => {
+    const code = cleanSignInCode(typed);
+    if (code.length !== SIGN_IN_CODE_LENGTH) return setNote('short');
+    setNote(null);
+    task.run(() => signIn({ email, code }));
+  };
+
+  const resend = (): void =>
+    task.run(async () => {
+      await requestCode(email, i18n.language);
+      setTyped('');
+      setNote('resent');
+    });
+
+  return (
+    <SignInStep title={t('signIn.codeTitle')} body={t(`signIn.sentBy.${delivery}`, { email })}>
+      {note === 'resent' && <Notice text={t('signIn.resent')} />}
+      <Field
+        label={t('signIn.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        enterKeyHint="go"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        error={note === 'short' ? t('signIn.codeProblem') : task.error}
+      />
+      <Button variant="main" label={t('signIn.verify')} busy={task.busy} onPress={submit} />
+      <Column gap={0}>
+        <Button variant="plain" label={t('signIn.resend')} onPress={resend} />
+        <Button variant="plain" label={t('signIn.otherEmail')} onPress={onBack} />
+      </Column>
+    </SignInStep>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls';
+import { openInPhoneApp } from '@/platform/links';
+
+export function HandOverButton({ inviteCode }: { inviteCode: string }): ReactNode {
+  const { t } = useTranslation();
+  if (!openInPhoneApp) return null;
+  return (
+    <Button
+      variant="plain"
+      label={t('join.openInApp')}
+      onPress={() => openInPhoneApp?.(inviteCode)}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useLocales } from 'expo-localization';
+import { useLayoutEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { LANGUAGES, i18n } from '@/locales';
+import { dressShell } from '@/platform/shell';
+import { usePreferences } from '@/stores/preferences';
+import type { Scheme } from '@/theme';
+
+/** Applies the chosen language and theme, or else the device's, and returns the scheme. */
+export function useAppearance(): Scheme {
+  const theme = usePreferences((preferences) => preferences.theme);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? deviceScheme : theme;
+
+  const deviceLanguage = useLocales().find(({ languageCode }) => (languageCode ?? '') in LANGUAGES);
+  const chosenLanguage = usePreferences((preferences) => preferences.language);
+  const language = chosenLanguage ?? deviceLanguage?.languageCode ?? 'en';
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    dressShell(scheme, language);
+  }, [scheme, language]);
+
+  return scheme;
+}

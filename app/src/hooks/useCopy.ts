@@ -1,0 +1,12 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/stores/toast';
+
+/** Copies text and says so. */
+export function useCopy(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  return (text) =>
+    setStringAsync(text).then((copied) =>
+      showToast(copied ? t('common.copied') : t('common.copyFailed')),
+    );
+}

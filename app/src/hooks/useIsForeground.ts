@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { device } from '@/platform/device';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export const useIsForeground = (): boolean =>
+  useSyncExternalStore(subscribe, () => device.isForeground());

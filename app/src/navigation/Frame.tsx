@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components/frame/ToastHost';
+import { InviteOffer } from '@/components/rooms/InviteOffer';
+import { RoomsList } from '@/components/rooms/RoomsList';
+import { SheetHost } from '@/components/sheet/SheetHost';
+import { useArrivals } from '@/hooks/useArrivals';
+import { useGoTo } from '@/hooks/useGoTo';
+import { useLayout } from '@/hooks/useLayout';
+import { onNotificationOpened } from '@/platform/notifications';
+import { useLinks } from '@/stores/links';
+import { closeSheet, openSheet } from '@/stores/sheet';
+import { sync, useSync } from '@/stores/sync';
+import { hideToast } from '@/stores/toast';
+import { SIZE, themedStyles } from '@/theme';
+
+export function roomIdOf({ params }: { params?: object }): string | undefined {
+  return params && 'roomId' in params ? String(params.roomId) : undefined;
+}
+
+/** Moves that come from outside the screens: a link, a notification, or losing the room. */
+function useOutsideMoves(roomId: string | undefined): void {
+  const goTo = useGoTo();
+  const showRooms = useEffectEvent(() => goTo.rooms());
+  const showRoom = useEffectEvent((id: string) => goTo.room(id));
+  const departed = useSync(({ departures }) => departures.some((gone) => gone.roomId === roomId));
+  const invite = useLinks((links) => links.invite);
+
+  useEffect(() => {
+    if (departed) showRooms();
+  }, [departed]);
+  useEffect(() => onNotificationOpened((id) => showRoom(id)), []);
+  useEffect(() => {
+    if (invite) openSheet(<InviteOffer invite={invite} />);
+  }, [invite]);
+}
+
+interface Props {
+  route: { key: string; params?: object } | undefined;
+  children: ReactNode;
+}
+
+/** What surrounds the screens: the sidebar, sheets and toasts. */
+export function Frame({ route, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { hasSidebar } = useLayout();
+  const roomId = route && roomIdOf(route);
+
+  useEffect(() => (roomId ? sync.watchRoom(roomId) : undefined), [roomId]);
+  useEffect(() => closeSheet, [route?.key]);
+  useEffect(() => hideToast, [roomId]);
+  useArrivals(roomId);
+  useOutsideMoves(roomId);
+
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.frame}>
+      {hasSidebar && (
+        <View role="navigation" style={styles.sidebar}>
+          <RoomsList openRoomId={roomId} />
+        </View>
+      )}
+      <View role="main" style={styles.main}>
+        {children}
+        <ToastHost />
+      </View>
+      <SheetHost />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles(({ line }) => ({
+  frame: { flex: 1, flexDirection: 'row' },
+  sidebar: { width: SIZE.sidebar, borderRightWidth: 1, borderColor: line },
+  main: { flex: 1 },
+}));

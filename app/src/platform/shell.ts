@@ -1,0 +1,21 @@
+import * as SplashScreen from 'expo-splash-screen';
+import * as SystemUI from 'expo-system-ui';
+import { reloadAppAsync } from 'expo';
+import { PALETTES, type Scheme } from '@/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function revealApp(): void {
+  SplashScreen.hide();
+}
+
+/** Matches what the platform draws around the app to the theme and language. */
+export function dressShell(scheme: Scheme, _language: string): void {
+  void SystemUI.setBackgroundColorAsync(PALETTES[scheme].canvas);
+}
+
+export function restartApp(): void {
+  void reloadAppAsync();
+}
+
+export const CAN_CHOOSE_SERVER: boolean = true;

@@ -1,0 +1,20 @@
+import { PALETTES, type Scheme } from '@/theme';
+import { registerServiceWorker } from './serviceWorker';
+
+export function revealApp(): void {
+  registerServiceWorker();
+}
+
+export function dressShell(scheme: Scheme, language: string): void {
+  const page = document.documentElement;
+  page.lang = language;
+  page.style.colorScheme = scheme;
+  page.style.setProperty('--canvas', PALETTES[scheme].canvas);
+  page.style.setProperty('--focus-ring', PALETTES[scheme].action);
+}
+
+export function restartApp(): void {
+  location.reload();
+}
+
+export const CAN_CHOOSE_SERVER = false;

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ComposerArea } from '@/components/composer/ComposerArea';
+import { FilteredList } from '@/components/outcome/FilteredList';
+import { FilterTabs } from '@/components/outcome/FilterTabs';
+import { RoomHeader } from '@/components/room/RoomHeader';
+import { RoomPane } from '@/components/room/RoomPane';
+import { Timeline, type TimelineHandle } from '@/components/room/Timeline';
+import type { Routes } from '@/config/routes';
+import { useLayout } from '@/hooks/useLayout';
+import { AboveKeyboard } from '@/platform/keyboard';
+import { OUTCOME_FILTERS, type OutcomeFilter } from '@/utils/outcomes';
+
+export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room'>): ReactNode {
+  const { hasSidebar, hasPane } = useLayout();
+  const focused = useIsFocused();
+  const timeline = useRef<TimelineHandle>(null);
+  const targetId = route.params.message;
+  // The address bar can hold anything.
+  const filter = OUTCOME_FILTERS.find((known) => known === route.params.filter);
+  const setFilter = (next: OutcomeFilter | undefined): void =>
+    navigation.setParams({ filter: next });
+
+  const showSent = (): void => {
+    if (filter) setFilter(undefined);
+    timeline.current?.showLatest();
+  };
+
+  return (
+    <View style={styles.screen}>
+      <AboveKeyboard style={styles.fill}>
+        <RoomHeader onBack={hasSidebar && !targetId ? undefined : () => navigation.pop()} />
+        <FilterTabs filter={filter} onChange={setFilter} />
+        <View style={styles.fill}>
+          {/* Stays laid out under a filter, so that All comes back at my place. */}
+          <View
+            aria-hidden={Boolean(filter)}
+            style={[StyleSheet.absoluteFill, filter && styles.unseen]}
+          >
+            <Timeline ref={timeline} targetId={targetId} inView={focused && !filter} />
+          </View>
+          {filter && <FilteredList key={filter} filter={filter} />}
+        </View>
+        <ComposerArea onSent={showSent} />
+      </AboveKeyboard>
+      {hasPane && <RoomPane onFilter={setFilter} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  unseen: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
+});

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { groupByAgenda, isOverdue, sortByDueDate } from './outcomes';
+
+const action = (id, agendaItemId, dueDate = null) => ({ id, agendaItemId, outcome: { dueDate } });
+
+it('groups in agenda order, with the outcomes of a deleted item last', () => {
+  const agenda = [{ id: 'scope' }, { id: 'empty' }, { id: 'date' }];
+  const marked = [action('1', 'deleted'), action('2', 'date'), action('3', 'scope')];
+  const groups = groupByAgenda(marked, agenda).map(({ item, messages }) => [
+    item?.id,
+    messages[0].id,
+  ]);
+  expect(groups).toEqual([
+    ['scope', '3'],
+    ['date', '2'],
+    [undefined, '1'],
+  ]);
+});
+
+it('sorts by due date, with the undated last', () => {
+  const actions = [action('1'), action('2', null, '2027-03-06'), action('3', null, '2027-02-01')];
+  expect(sortByDueDate(actions).map(({ id }) => id)).toEqual(['3', '2', '1']);
+});
+
+it('counts an open action as overdue from the day after it is due', () => {
+  const outcome = { dueDate: '2027-03-06', done: false };
+  expect(isOverdue(outcome, '2027-03-06')).toBe(false);
+  expect(isOverdue(outcome, '2027-03-07')).toBe(true);
+  expect(isOverdue({ ...outcome, done: true }, '2027-03-07')).toBe(false);
+});

@@ -1,0 +1,42 @@
+import type { AgendaItem, MarkedMessage, Outcome } from '@meeting/core';
+
+const MATCHES = {
+  decisions: ({ type }: Outcome) => type === 'decision',
+  actions: ({ type }: Outcome) => type === 'action',
+  open: ({ type, done }: Outcome) => type === 'action' && !done,
+};
+
+export type OutcomeFilter = keyof typeof MATCHES;
+
+export const OUTCOME_FILTERS = Object.keys(MATCHES) as OutcomeFilter[];
+
+export const filterOutcomes = (marked: MarkedMessage[], filter: OutcomeFilter): MarkedMessage[] =>
+  marked.filter(({ outcome }) => MATCHES[filter](outcome));
+
+export const outcomesUnder = (marked: MarkedMessage[], item: AgendaItem): MarkedMessage[] =>
+  marked.filter(({ agendaItemId }) => agendaItemId === item.id);
+
+export interface AgendaGroup {
+  /** Null for messages whose item was deleted. */
+  item: AgendaItem | null;
+  messages: MarkedMessage[];
+}
+
+export function groupByAgenda(marked: MarkedMessage[], agenda: AgendaItem[]): AgendaGroup[] {
+  const strays = marked.filter(({ agendaItemId }) => !agenda.some(({ id }) => id === agendaItemId));
+  return [
+    ...agenda.map((item) => ({ item, messages: outcomesUnder(marked, item) })),
+    { item: null, messages: strays },
+  ].filter(({ messages }) => messages.length > 0);
+}
+
+const NO_DUE_DATE = '9999-99-99';
+
+/** Soonest first, and those with no date last. */
+export function sortByDueDate(actions: MarkedMessage[]): MarkedMessage[] {
+  const due = ({ outcome }: MarkedMessage): string => outcome.dueDate ?? NO_DUE_DATE;
+  return [...actions].sort((a, b) => due(a).localeCompare(due(b)));
+}
+
+export const isOverdue = ({ dueDate, done }: Outcome, today: string): boolean =>
+  !done && dueDate !== null && dueDate < today;
