@@ -1,0 +1,54 @@
+import type { Room } from '@meeting/core';
+import { transcriptWriter, type Meeting } from '@meeting/core/export';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { listMarked, selectMessages, toMessage } from '../messages/queries';
+import { readRoom, type Access } from '../rooms/access';
+import type { Services } from '../services';
+
+const PAGE_SIZE = 200;
+/** How many characters are written before other requests get their turn. */
+const CHUNK_LENGTH = 32_000;
+
+type Export = Meeting & { room: Room };
+
+/** Each page is its own short read, so a slow download holds no lock, and a removal ends it. */
+async function* pieces(services: Services, access: Access, meeting: Export): AsyncIterable<string> {
+  const { id: roomId, version } = meeting.room;
+  const writer = transcriptWriter(meeting);
+  yield writer.opening();
+
+  for (let after: number | undefined = 0; after !== undefined;) {
+    const seq: number = after;
+    const page = await readRoom(services, access, ({ db }) =>
+      selectMessages(db)
+        .where('messages.roomId', '=', roomId)
+        .where('messages.seq', '>', seq)
+        .where('messages.seq', '<=', version)
+        .orderBy('messages.seq')
+        .limit(PAGE_SIZE)
+        .execute(),
+    );
+    for (const row of page) yield writer.message(toMessage(row));
+    after = page[PAGE_SIZE - 1]?.seq;
+  }
+
+  const marked = await readRoom(services, access, ({ db }) => listMarked(db, roomId));
+  yield* writer.closing(marked.filter(({ seq }) => seq <= version));
+}
+
+/** The transcript of the messages that the room had when `meeting` was read. */
+export async function* streamTranscript(
+  services: Services,
+  access: Access,
+  meeting: Export,
+): AsyncIterable<string> {
+  let chunk = '';
+  for await (const piece of pieces(services, access, meeting)) {
+    chunk += piece;
+    if (chunk.length < CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
+    await letOthersRun();
+  }
+  yield chunk;
+}
