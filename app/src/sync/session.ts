@@ -6,7 +6,14 @@ import { createSend, type Access } from '@/api/http';
 import { parseServerUrl } from '@/config/serverUrl';
 import type { Device } from '@/platform/deviceTypes';
 import { quietly } from './quietly';
-import { keysUnder, REVOKE_PREFIX, SERVER_KEY, SESSION_KEY, wipeUser } from './storage/keys';
+import {
+  keysUnder,
+  REVOKE_PREFIX,
+  SERVER_KEY,
+  SESSION_KEY,
+  wipeSignedOut,
+  wipeUser,
+} from './storage/keys';
 import { areStrings, encodeRecord, readRecord } from './storage/records';
 
 export interface SessionState extends Access {
@@ -94,7 +101,7 @@ export class Session {
     await this.api.deleteAccount();
     await this.save(null);
     // The server closes the account's sockets first, so the session may already have lapsed.
-    if (user) await quietly(wipeUser(this.device.storage, user.id, { keepUnsent: false }));
+    if (user) await quietly(wipeUser(this.device.storage, user.id));
   }
 
   /** The server refused this token. */
@@ -140,9 +147,12 @@ export class Session {
     this.store.setState(
       record && !lapsed ? { ...record, status: 'signedIn', lapsed } : this.signedOut(lapsed),
     );
-    if (previous && previous.id !== this.store.getState().user?.id) {
-      await quietly(wipeUser(this.device.storage, previous.id, { keepUnsent: lapsed }));
-    }
+    const { storage } = this.device;
+    const userId = this.store.getState().user?.id;
+    if (previous && previous.id !== userId && !lapsed)
+      await quietly(wipeUser(storage, previous.id));
+    // At a start, this also finishes a wipe that a crash cut short.
+    await quietly(wipeSignedOut(storage, userId));
   }
 
   private signedOut(lapsed: boolean): SessionState {

@@ -9,11 +9,14 @@ import { keysUnder, roomsListKey, shelfKey, wipeRooms } from './keys';
 import { encodeRecord, readRecord } from './records';
 
 const WRITE_DELAY_MS = 1000;
+/** Large entries are written less often, so that caching a busy room takes a steady, small share. */
+const CHARACTERS_PER_MS = 100;
 
 /** Keeps the Rooms list and the opened rooms on the device. Losing any of it loses nothing. */
 export class Cache {
   private readonly changedRooms = new Set<string>();
   private hasListChanged = false;
+  private lastWriteSize = 0;
   private hasSwept = false;
   private readonly sizes = new Map<string, number>();
   private readonly write: Errand;
@@ -28,7 +31,7 @@ export class Cache {
       for (const [roomId, copy] of Object.entries(rooms)) {
         if (copy !== before.rooms[roomId]) this.changedRooms.add(roomId);
       }
-      this.delay.setOnce(WRITE_DELAY_MS);
+      this.delay.setOnce(Math.max(WRITE_DELAY_MS, this.lastWriteSize / CHARACTERS_PER_MS));
     });
   }
 
@@ -98,6 +101,7 @@ export class Cache {
     if (!context.state.rooms[roomId]) return;
     await context.storage.setItem(key, record);
     this.sizes.set(key, record.length);
+    this.lastWriteSize = record.length;
   }
 
   /** Evicts the rooms with the oldest activity until `size` more characters fit under the cap. */

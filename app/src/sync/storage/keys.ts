@@ -11,12 +11,12 @@ export const REVOKE_PREFIX = 'meeting/revoke/';
  */
 export type Shelf = 'cache' | 'draft' | 'setting' | 'unsent';
 
-const userPrefix = (userId: string): string => `meeting/user/${userId}/`;
+const USERS_PREFIX = 'meeting/user/';
 
 export const shelfKey = (userId: string, shelf: Shelf, name = ''): string =>
-  `${userPrefix(userId)}${shelf}/${name}`;
+  `${USERS_PREFIX}${userId}/${shelf}/${name}`;
 
-export const roomsListKey = (userId: string): string => `${userPrefix(userId)}rooms`;
+export const roomsListKey = (userId: string): string => `${USERS_PREFIX}${userId}/rooms`;
 
 /** A key for what other code keeps about a room. It goes with the room, and on sign-out. */
 export const roomSettingKey = (userId: string, roomId: string, name: string): string =>
@@ -28,24 +28,25 @@ export async function keysUnder(storage: KeyValueStorage, prefix: string): Promi
 
 async function removeUserKeys(
   storage: KeyValueStorage,
-  userId: string,
-  shouldGo: (shelf: string, roomId: string) => boolean,
+  shouldGo: (owner: string, shelf: string, roomId: string) => boolean,
 ): Promise<void> {
-  const prefix = userPrefix(userId);
-  const doomed = (await keysUnder(storage, prefix)).filter((key) => {
-    const [shelf = '', roomId = ''] = key.slice(prefix.length).split('/');
-    return shouldGo(shelf, roomId);
+  const doomed = (await keysUnder(storage, USERS_PREFIX)).filter((key) => {
+    const [owner = '', shelf = '', roomId = ''] = key.slice(USERS_PREFIX.length).split('/');
+    return shouldGo(owner, shelf, roomId);
   });
   await Promise.all(doomed.map((key) => storage.removeItem(key)));
 }
 
-export function wipeUser(
-  storage: KeyValueStorage,
-  userId: string,
-  { keepUnsent }: { keepUnsent: boolean },
-): Promise<void> {
-  const kept = keepUnsent ? ['unsent', 'draft'] : [];
-  return removeUserKeys(storage, userId, (shelf) => !kept.includes(shelf));
+export function wipeUser(storage: KeyValueStorage, userId: string): Promise<void> {
+  return removeUserKeys(storage, (owner) => owner === userId);
+}
+
+/** Of everyone but the signed-in user, only unsent text stays. */
+export function wipeSignedOut(storage: KeyValueStorage, signedInId?: string): Promise<void> {
+  return removeUserKeys(
+    storage,
+    (owner, shelf) => owner !== signedInId && !['unsent', 'draft'].includes(shelf),
+  );
 }
 
 export function wipeRooms(
@@ -55,7 +56,7 @@ export function wipeRooms(
 ): Promise<void> {
   return removeUserKeys(
     storage,
-    userId,
-    (shelf, roomId) => ['cache', 'draft', 'setting'].includes(shelf) && isGone(roomId),
+    (owner, shelf, roomId) =>
+      owner === userId && ['cache', 'draft', 'setting'].includes(shelf) && isGone(roomId),
   );
 }

@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { useTestServer } from '../../testing/sync';
+import { Rehearsal, steps } from '../../testing/sync/rehearsal';
+
+const server = useTestServer();
+const seed = Number(process.env.SYNC_SEED ?? 1);
+const numRuns = Number(process.env.SYNC_RUNS ?? 5);
+
+test(
+  'through random work and a faulty network, every client ends equal to a fresh fetch',
+  { timeout: numRuns * 30_000 },
+  async () => {
+    const property = fc.asyncProperty(steps, async (script) => {
+      const rehearsal = await Rehearsal.begin(server);
+      try {
+        for (const step of script) await rehearsal.take(step);
+        await rehearsal.expectConvergence();
+        expect(rehearsal.glitches).toEqual([]);
+      } finally {
+        rehearsal.end();
+      }
+    });
+    await fc.assert(property, { seed, numRuns, endOnFailure: true });
+  },
+);
