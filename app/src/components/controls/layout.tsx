@@ -9,7 +9,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 8, fill = false, style, ...rest }: Props): ReactNode {
-  return <View style={[{ gap }, fill && styles.fill, style]} {...rest} />;
+  return <View style={[{ rowGap: gap, columnGap: gap }, fill && styles.fill, style]} {...rest} />;
 }
 
 export function Row({ wrap = false, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
