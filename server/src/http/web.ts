@@ -3,6 +3,7 @@ import { relative, resolve, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type {} from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
+import { StartupError } from '../startup-error';
 
 /** Paths that the server answers itself: an unknown one is an error, never the app's page. */
 export const SERVER_PATH = /^\/(api|auth|agent|healthz|socket\.io)([/?]|$)/;
@@ -23,13 +24,16 @@ export async function listFiles(dir: string): Promise<string[]> {
 /** Serves the built web app in `dir`: its files, and its one page for every screen's URL. */
 export async function serveWeb(app: FastifyInstance, dir: string): Promise<void> {
   const files = new Set(await listFiles(dir).catch(() => []));
-  if (!files.has('index.html')) throw new Error(`WEB_DIR: ${dir} holds no built web app.`);
+  if (!files.has('index.html')) throw new StartupError(`WEB_DIR (${dir}) holds no built web app.`);
 
   await app.register(fastifyStatic, {
     root: resolve(dir),
     serve: false,
     preCompressed: true,
     cacheControl: false,
+    // Both come from a file's date, which an archive may keep the same in every release.
+    etag: false,
+    lastModified: false,
   });
 
   function fileFor(path: string): string | undefined {
