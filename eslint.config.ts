@@ -88,6 +88,15 @@ export default defineConfig(
   },
   // Jest's mock factories are hoisted above imports, so they have to use require.
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  // Playwright's fixtures call a function named `use`, which is no React hook.
-  { ignores: ['app/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    // Outside the app there is neither React nor Metro.
+    ignores: ['app/**'],
+    rules: {
+      // Playwright reads a fixture's needs from its first parameter, even if it has none.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+    },
+  },
 );

@@ -27,7 +27,11 @@ function project(platform: 'ios' | 'android') {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babel] as [string, typeof babel] },
     transformIgnorePatterns: [`/node_modules/(?!${COMPILED_PACKAGES.join('|')})`],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Jest has no XMLHttpRequest. Node's build lets the screens talk to a real server.
+      '^axios$': 'axios/dist/node/axios.cjs',
+    },
     setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
   };
 }
