@@ -6,7 +6,7 @@ import { buildWeb } from './build/web';
 const [folder] = process.argv.slice(2);
 if (!folder) throw new Error('Name the folder: npm run build:web FOLDER');
 
-// The build empties its folder first.
+// The build replaces the whole folder.
 const entries = existsSync(folder) ? readdirSync(folder) : [];
 if (entries.length > 0 && !entries.includes('_expo')) {
   throw new Error(`${folder} holds other files. Name a new folder or an earlier build's.`);

@@ -1,16 +1,15 @@
 // Runs the server's tests on a scratch PostgreSQL, with Redis for those of several servers.
+import { once } from 'node:events';
 import { startPostgres, startRedis } from '../server/testing/services';
-import { run } from './lib/run';
+import { launch } from './lib/run';
 
 const filters = process.argv.length > 2 ? process.argv.slice(2) : ['server/'];
 const [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
-try {
-  await run('vitest', ['run', ...filters], {
-    env: { TEST_DATABASE_URL: postgres.url, TEST_REDIS_URL: redis.url },
-  });
-} catch {
-  // Vitest has said what failed.
-  process.exitCode = 1;
-} finally {
-  await Promise.all([postgres.dispose(), redis.dispose()]);
-}
+const vitest = launch('vitest', ['run', ...filters], {
+  env: { TEST_DATABASE_URL: postgres.url, TEST_REDIS_URL: redis.url },
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => vitest.kill());
+
+const [code] = await once(vitest, 'close');
+await Promise.all([postgres.dispose(), redis.dispose()]);
+process.exitCode = code ?? 1;

@@ -1,4 +1,4 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -30,11 +30,14 @@ async function compress(path: string): Promise<void> {
   await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-/** Replaces `dir` with the web app, its service worker and compressed copies of both. */
-export async function buildWeb(dir: string): Promise<void> {
+/** Replaces `target` with the web app, its service worker and compressed copies of both. */
+export async function buildWeb(target: string): Promise<void> {
+  const dir = `${target}.partial`;
   await finished(expo(['export', '--platform', 'web', '--output-dir', dir]));
   await rm(join(dir, 'metadata.json'));
   await buildServiceWorker(dir);
   const files = (await listFiles(dir)).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => compress(join(dir, file))));
+  await rm(target, { recursive: true, force: true });
+  await rename(dir, target);
 }

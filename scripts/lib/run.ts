@@ -13,10 +13,10 @@ export function launch(command: string, args: string[], options: SpawnOptions = 
   });
 }
 
-/** Resolves when the program succeeds, and rejects otherwise. */
+/** Waits for a program. If it fails, it has said why, and this process ends with its status. */
 export async function finished(child: ChildProcess): Promise<void> {
-  const [code, signal] = await once(child, 'close');
-  if (code !== 0) throw new Error(`${child.spawnargs.join(' ')} ended with ${signal ?? code}`);
+  const [code] = await once(child, 'close');
+  if (code !== 0) process.exit(code ?? 1);
 }
 
 export function run(command: string, args: string[], options?: SpawnOptions): Promise<void> {
