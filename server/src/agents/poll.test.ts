@@ -66,6 +66,17 @@ describe('what a poll returns', () => {
     expect([rest.messages.length, rest.outcomes.length, rest.hasMore]).toEqual([1, 1, false]);
   });
 
+  test('a message that follows a long run of other changes', async () => {
+    const { room, host, agent, cursor } = await roomWithAgent();
+    const { id } = await room.say(host, 'Before');
+    const summaries = Array.from({ length: 150 }, (_, n) => `${n}`);
+    await Promise.all(
+      summaries.map((summary) => room.mark(host, id, { type: 'decision', summary })),
+    );
+    await room.say(host, 'After');
+    expect(bodies(must(await agent.poll(cursor), 200))).toEqual(['Before', 'After']);
+  });
+
   test('assignments, and nothing of a hidden message', async () => {
     const { room, host, agent, cursor, review } = await roomWithAgent();
     const message = await room.say(host, 'Secret body');

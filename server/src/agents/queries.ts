@@ -9,19 +9,41 @@ interface Stretch {
   upTo: number;
 }
 
-export const listVisibleMessages = prepared(
-  (db, { roomId, after, limit }: { roomId: string; after: number; limit: number }) =>
-    db
-      .selectFrom('messages')
-      .innerJoin('participants as author', 'author.id', 'messages.participantId')
-      .select(['messages.id', 'messages.kind', 'body', 'createdAt', 'proposes', 'messages.seq'])
-      .select(['author.id as authorId', 'author.name as author', 'author.kind as authorKind'])
-      .where('messages.roomId', '=', roomId)
-      .where('messages.seq', '>', after)
-      .where('hidden', '=', 0)
-      .orderBy('messages.seq')
-      .limit(limit),
+const VERSIONS_PER_READ = 128;
+
+const selectVisibleMessages = prepared((db, { roomId, after, upTo }: Stretch) =>
+  db
+    .selectFrom('messages')
+    .innerJoin('participants as author', 'author.id', 'messages.participantId')
+    .select(['messages.id', 'messages.kind', 'body', 'createdAt', 'proposes', 'messages.seq'])
+    .select(['author.id as authorId', 'author.name as author', 'author.kind as authorKind'])
+    .where('messages.roomId', '=', roomId)
+    .where('messages.seq', '>', after)
+    .where('messages.seq', '<=', upTo)
+    .where('hidden', '=', 0)
+    .orderBy('messages.seq'),
 );
+
+type VisibleMessages = Awaited<ReturnType<typeof selectVisibleMessages>>;
+
+/**
+ * Reads a stretch from its start until it has more than `enough`. It goes range by range: given
+ * only a limit, PostgreSQL sorts the whole of a room that has outgrown its statistics.
+ */
+export async function listVisibleMessages(
+  db: Db,
+  stretch: Stretch,
+  enough: number,
+): Promise<VisibleMessages> {
+  const rows: VisibleMessages = [];
+  let { after } = stretch;
+  while (after < stretch.upTo && rows.length <= enough) {
+    const upTo = Math.min(after + VERSIONS_PER_READ, stretch.upTo);
+    rows.push(...(await selectVisibleMessages(db, { ...stretch, after, upTo })));
+    after = upTo;
+  }
+  return rows;
+}
 
 const selectOutcomeChanges = prepared((db, { roomId, after, upTo }: Stretch) =>
   db

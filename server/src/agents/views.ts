@@ -44,9 +44,9 @@ export interface Reading {
 export function readEvents(services: Services, agent: Access, after?: string): Promise<Reading> {
   return readRoom(services, agent, async ({ db, room, active, me }) => {
     const position = await findPosition(db, room, after);
-    const since = { roomId: room.id, after: position.version };
+    const since = { roomId: room.id, after: position.version, upTo: room.version };
     const { messagesPerPoll } = AGENT_LIMITS;
-    const rows = await listVisibleMessages(db, { ...since, limit: messagesPerPoll + 1 });
+    const rows = await listVisibleMessages(db, since, messagesPerPoll);
     const page = rows.slice(0, messagesPerPoll);
     const hasMore = rows.length > page.length;
     const upTo = (hasMore && page.at(-1)?.seq) || room.version;

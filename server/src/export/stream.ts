@@ -5,7 +5,8 @@ import { listMarked, selectMessages, toMessage } from '../messages/queries';
 import { readRoom, type Access } from '../rooms/access';
 import type { Services } from '../services';
 
-const PAGE_SIZE = 200;
+/** A page is a range of versions, which stays cheap whatever plan the database picks. */
+const VERSIONS_PER_PAGE = 200;
 /** How many characters are written before other requests get their turn. */
 const CHUNK_LENGTH = 32_000;
 
@@ -17,19 +18,16 @@ async function* pieces(services: Services, access: Access, meeting: Export): Asy
   const writer = transcriptWriter(meeting);
   yield writer.opening();
 
-  for (let after: number | undefined = 0; after !== undefined;) {
-    const seq: number = after;
+  for (let after = 0; after < version; after += VERSIONS_PER_PAGE) {
     const page = await readRoom(services, access, ({ db }) =>
       selectMessages(db)
         .where('messages.roomId', '=', roomId)
-        .where('messages.seq', '>', seq)
-        .where('messages.seq', '<=', version)
+        .where('messages.seq', '>', after)
+        .where('messages.seq', '<=', Math.min(after + VERSIONS_PER_PAGE, version))
         .orderBy('messages.seq')
-        .limit(PAGE_SIZE)
         .execute(),
     );
     for (const row of page) yield writer.message(toMessage(row));
-    after = page[PAGE_SIZE - 1]?.seq;
   }
 
   const marked = await readRoom(services, access, ({ db }) => listMarked(db, roomId));

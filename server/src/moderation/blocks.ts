@@ -1,7 +1,7 @@
 import type { Block } from '@meeting/core';
 import type { Db, ParticipantRow } from '../db/schema';
 import { ApiError, notFound } from '../http/errors';
-import { requireUser } from '../users/queries';
+import { NEW_USER_NAME, requireUser } from '../users/queries';
 
 type Target = Pick<ParticipantRow, 'id' | 'userId' | 'roomId'>;
 
@@ -63,6 +63,6 @@ export async function listBlocks(db: Db, userId: string): Promise<Block[]> {
     .execute();
   return rows.map((row) => ({
     participantId: row.blockedParticipantId,
-    name: row.name ?? row.displayName ?? 'New user',
+    name: row.name ?? row.displayName ?? NEW_USER_NAME,
   }));
 }
