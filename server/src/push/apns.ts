@@ -1,15 +1,16 @@
-import apn from '@parse/node-apn';
+import type { Settings } from '../settings';
 import { PUSH_LIFETIME_SECONDS, type PushSender } from './sender';
 
-export interface ApnsSettings {
-  key: string;
-  keyId: string;
-  teamId: string;
-  bundleId: string;
-  url: string;
-}
+type ApnsSettings = NonNullable<Settings['push']['apns']>;
 
-export function apnsSender({ key, keyId, teamId, bundleId, url }: ApnsSettings): PushSender {
+export async function apnsSender({
+  key,
+  keyId,
+  teamId,
+  bundleId,
+  url,
+}: ApnsSettings): Promise<PushSender> {
+  const { default: apn } = await import('@parse/node-apn');
   const { hostname, port } = new URL(url);
   const provider = new apn.Provider({
     token: { key, keyId, teamId },

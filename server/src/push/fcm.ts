@@ -1,13 +1,9 @@
-import { JWT } from 'google-auth-library';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import type { Settings } from '../settings';
 import { PUSH_LIFETIME_SECONDS, type PushSender } from './sender';
 
-export interface FcmSettings {
-  /** The path of a service account's JSON key. */
-  credentials: string;
-  url: string;
-}
+type FcmSettings = NonNullable<Settings['push']['fcm']>;
 
 const TIMEOUT_MS = 10_000;
 
@@ -34,6 +30,7 @@ async function readServiceAccount(path: string): Promise<z.infer<typeof serviceA
 
 export async function fcmSender({ credentials, url }: FcmSettings): Promise<PushSender> {
   const account = await readServiceAccount(credentials);
+  const { JWT } = await import('google-auth-library');
   const client = new JWT({
     email: account.client_email,
     key: account.private_key,
