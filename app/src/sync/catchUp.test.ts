@@ -9,11 +9,11 @@ import {
   must,
   sayMany,
   signedInTab,
-  useTestServer,
+  sharedTestServer,
 } from '../../testing/sync';
 import { KEPT_OFF_SCREEN, MOST_OPEN_ROOMS } from './rooms';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const isCatchUp = ({ params }) => params?.after !== undefined;
 
 async function memberInRoom(options?) {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { useTestServer } from '../../testing/sync';
+import { sharedTestServer } from '../../testing/sync';
 import { Rehearsal, steps } from '../../testing/sync/rehearsal';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const seed = Number(process.env.SYNC_SEED ?? 1);
 const numRuns = Number(process.env.SYNC_RUNS ?? 5);
 

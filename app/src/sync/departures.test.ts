@@ -6,11 +6,11 @@ import {
   must,
   openTab,
   signedInTab,
-  useTestServer,
+  sharedTestServer,
 } from '../../testing/sync';
 import { roomSettingKey } from './storage/keys';
 
-const server = useTestServer();
+const server = sharedTestServer();
 
 const ENDINGS = {
   removed: (room) => room.host.call('DELETE', `${room.path}/participants/${room.members[0].id}`),

@@ -5,11 +5,11 @@ import {
   meeting,
   openTab,
   signedInTab,
-  useTestServer,
+  sharedTestServer,
 } from '../../testing/sync';
 import { ApiError } from '@/api/errors';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const isPost = ({ method, url }) => method === 'POST' && url.endsWith('/messages');
 const posts = (tab) => tab.network.requests.filter(isPost).map(({ data }) => data.body);
 const stored = async (room) => bodiesOf((await room.state()).messages);

@@ -7,10 +7,10 @@ import {
   must,
   sayMany,
   signedInTab,
-  useTestServer,
+  sharedTestServer,
 } from '../../testing/sync';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const join = async (person, room) =>
   must(await person.call('POST', '/api/join', { code: room.code }), 200).me;
 

@@ -6,11 +6,11 @@ import {
   must,
   openTab,
   signedInTab,
-  useTestServer,
+  sharedTestServer,
 } from '../../testing/sync';
 import { INITIAL_STATE } from './state';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const sessionOf = (tab) => tab.session.store.getState();
 const stored = async (room) => bodiesOf((await room.state()).messages);
 

@@ -43,11 +43,14 @@ export class Network {
     return async <Body>(request: AxiosRequestConfig) => {
       this.requests.push(request);
       if (!this.isUp) throw unreachable();
-      const fate = this.answerFate(request);
+      const decide = this.answerFate;
+      const fate = decide(request);
       const answer = send<Body>(this.rewrite(request));
       this.underWay.add(answer);
       await Promise.allSettled([answer]);
       this.underWay.delete(answer);
+      // A fault that was switched off in the meantime no longer applies.
+      if (decide !== this.answerFate) return answer;
       if (fate === 'lose') throw unreachable();
       if (fate === 'hold') await new Promise<void>((resolve) => this.held.push(resolve));
       return answer;

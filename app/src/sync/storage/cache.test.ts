@@ -9,12 +9,12 @@ import {
   openTab,
   sayMany,
   signedInTab,
-  useTestServer,
+  sharedTestServer,
 } from '../../../testing/sync';
 import format1 from '../../../testing/sync/fixtures/format-1.json';
 import { CACHE_CAPS } from './cacheRecords';
 
-const server = useTestServer();
+const server = sharedTestServer();
 const LONG = 'x'.repeat(7900);
 const cached = (tab) => [...tab.storage.items].filter(([key]) => key.includes('/cache/'));
 const showOffline = (tab, roomId) =>
