@@ -1,13 +1,13 @@
 import { setMaxListeners } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Writable } from 'node:stream';
 import { courierFor } from './auth/couriers';
-import { sweepExpired } from './auth/sweep';
+import { sweepHourly } from './auth/sweep';
 import { oneTimeCodes, type SignIn } from './auth/sign-in';
 import { openStore } from './db/open';
-import type { Store } from './db/store';
 import { buildApp, type App } from './http/app';
+import { drainerOf } from './http/drain';
 import { sendSecurityHeaders } from './http/headers';
 import { Limits } from './limits/limits';
 import { createLog } from './log';
@@ -36,8 +36,6 @@ export interface Parts {
   beforeRoutes?: (app: App) => void;
 }
 
-const SHUTDOWN_GRACE_MS = 5000;
-
 export async function startServer(settings: Settings, parts: Parts = {}): Promise<RunningServer> {
   const undo: (() => unknown)[] = [];
   let closed: Promise<void> | undefined;
@@ -48,13 +46,13 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
 
   try {
     const log = createLog(settings.logLevel, parts.logs ?? process.stderr);
-    const store: Store = await (parts.openStore ?? openStore)(settings, log);
+    const store = await (parts.openStore ?? openStore)(settings, log);
     undo.push(() => store.close());
     const redis = settings.redisUrl ? await connectRedis(settings.redisUrl, log) : undefined;
     undo.push(() => redis?.close());
-    undo.push(sweepExpired(store, log));
 
     const http = createServer();
+    const drain = drainerOf(http);
     let port = settings.port;
     const publicUrl = (): string => settings.publicUrl ?? `http://localhost:${port}`;
     const io = createIo(redis);
@@ -69,6 +67,8 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
     setMaxListeners(0, closing);
     const services = { settings, publicUrl, store, limits, hub, presence, signIn, log, closing };
 
+    undo.push(sweepHourly(services));
+
     const app = await buildApp(http, services, parts.beforeRoutes);
     io.attach(http);
     serveSockets(io, services);
@@ -76,7 +76,7 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
     undo.push(async () => {
       shutdown.abort();
       io.engine.close();
-      await drain(app, http);
+      await drain(() => app.close());
     });
 
     await app.listen({ port, host: settings.host }).catch((error: unknown) => {
@@ -89,15 +89,6 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
     await close();
     throw error;
   }
-}
-
-/** A kept-alive connection is idle only once its answer is out, so look more than once. */
-async function drain(app: App, http: Server): Promise<void> {
-  const idle = setInterval(() => http.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await app.close();
-  clearInterval(idle);
-  clearTimeout(deadline);
 }
 
 function ownUrl({ address, family, port }: AddressInfo): string {

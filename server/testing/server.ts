@@ -6,7 +6,7 @@ import { openSqlite } from '../src/db/sqlite';
 import type { Store } from '../src/db/store';
 import { startServer, type Parts } from '../src/server';
 import { readSettings } from '../src/settings';
-import { call, caller, must } from './client';
+import { call, caller, must, until } from './client';
 import { scratchFolder, scratchPostgres } from './databases';
 import { SignInStandIn, STAND_IN_CODE, withFaults, type Faults } from './stand-ins';
 
@@ -114,6 +114,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** Stops, runs `meanwhile`, and comes back on the same port with the same data. */
     async restart(meanwhile?: () => unknown) {
       await running.close();
+      // By the time a connection is refused, `fetch` has dropped those that it kept alive.
+      const refused = (error) => error.cause?.code === 'ECONNREFUSED';
+      await until('the port is closed', () => fetch(running.url).then(() => false, refused));
       await meanwhile?.();
       running = await startServer(readSettings(env), parts);
     },

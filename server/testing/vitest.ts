@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
 import { startTestServer, type TestServer, type TestServerOptions } from './server';
 
 /** One server for a file or a `describe`. It is there once the tests begin. */
@@ -14,4 +14,11 @@ export async function ownTestServer(options?: TestServerOptions): Promise<TestSe
   const server = await startTestServer(options);
   onTestFinished(() => server.close(), 60_000);
   return server;
+}
+
+/** Moves the clock on for the rest of the current test. Timers keep real time. */
+export function travel(ms: number): void {
+  const now = Date.now() + ms;
+  vi.useFakeTimers({ toFake: ['Date'], now });
+  onTestFinished(() => void vi.useRealTimers());
 }

@@ -1,5 +1,5 @@
 import type { Server } from 'node:http';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import { accountRoutes } from '../account/routes';
@@ -50,7 +50,7 @@ export async function buildApp(
   const app = Fastify({
     serverFactory: (handler) => http.on('request', handler),
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (log) => log,
     bodyLimit: 256 * 1024,
     trustProxy: trustProxy.length > 0 && trustProxy,
