@@ -1,10 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+/** The receiving app may read the file after its sheet closes, so it stays until the next export. */
 export async function saveMarkdown(fileName: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const folder = new Directory(Paths.cache, 'export/');
+  if (folder.exists) folder.delete();
+  folder.create();
+  // Given a bare name, `File` leaves `[` and `]` unescaped, and Android refuses such a URI.
+  const file = new File(folder.uri + encodeURIComponent(fileName));
+  file.create();
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'text/markdown', UTI: 'net.daringfireball.markdown' });
 }

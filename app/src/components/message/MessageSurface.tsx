@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { Point } from '@/stores/sheet';
 
 export interface MessageSurfaceProps {
@@ -11,23 +17,30 @@ export interface MessageSurfaceProps {
   children: ReactNode;
 }
 
+/** Long enough that a finger which lands to scroll doesn't dim the message. */
+const PRESS_DELAY_MS = 120;
+
+/** The message's answers to a touch, for a part that has to take touches itself. */
+export const MessageTouchContext = createContext<PressableProps>({});
+
 /** What a message answers to: on a phone, a long-press. */
-export function MessageSurface({
-  onMenu,
-  onPress,
-  style,
-  children,
-}: MessageSurfaceProps): ReactNode {
+export function MessageSurface(props: MessageSurfaceProps): ReactNode {
+  const { onMenu, onPress, style, children } = props;
+  const touch: PressableProps = {
+    // Messages cover the list and take its taps, and an iPhone has no key that hides the keyboard.
+    onPress: onPress ?? Keyboard.dismiss,
+    onLongPress: () => onMenu?.(),
+  };
   return (
     <Pressable
       testID="message"
       // As one element it would hide its links and buttons from a screen reader.
       accessible={false}
-      onPress={onPress}
-      onLongPress={() => onMenu?.()}
+      unstable_pressDelay={PRESS_DELAY_MS}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}
+      {...touch}
     >
-      {children}
+      <MessageTouchContext value={touch}>{children}</MessageTouchContext>
     </Pressable>
   );
 }
