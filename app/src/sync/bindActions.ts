@@ -53,7 +53,7 @@ export function bindActions(engine: () => Engine): SyncActions {
         departures: without(state.departures, (departure) => departure.roomId === roomId),
       })),
 
-    loadRoom: (roomId) => whenRestored(({ rooms }) => rooms.open(roomId).catchUp.run()),
+    loadRoom: (roomId) => whenRestored(({ rooms }) => rooms.open(roomId).load()),
     watchRoom: (roomId) => engine().presence.watch(roomId),
     loadEarlier: async (roomId) => pager(roomId)?.extend('earlier'),
     loadLater: async (roomId) => pager(roomId)?.extend('later'),

@@ -118,6 +118,7 @@ test('a new message costs no request and leaves everything else the same object'
   await room.say(room.host, 'New');
   await eventually(() => expect(tab.bodies(room.id)).toContain('New'));
   await tab.pass(HEARTBEAT_MS);
+  await tab.sync.loadRoom(room.id);
   const after = tab.copy(room.id);
   for (const part of ['room', 'agenda', 'participants', 'marked', 'blocked']) {
     expect(after[part]).toBe(before[part]);

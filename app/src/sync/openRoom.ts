@@ -30,6 +30,7 @@ export class OpenRoom {
   readonly readPosition: ReadPosition;
   private held: RoomEvent[] = [];
   private isFetching = false;
+  private hasCaughtUp = false;
   private isClosed = false;
   private entries = 0;
 
@@ -45,6 +46,11 @@ export class OpenRoom {
 
   get copy(): RoomCopy | undefined {
     return this.isClosed ? undefined : this.context.state.rooms[this.id];
+  }
+
+  /** Asks the server only if events aren't already keeping the copy right. */
+  async load(): Promise<void> {
+    if (!this.hasCaughtUp || this.context.state.connection !== 'online') await this.catchUp.run();
   }
 
   /** Answers that are still on their way change nothing after this. */
@@ -104,9 +110,11 @@ export class OpenRoom {
     if (this.isClosed) return;
     const { entries } = this;
     this.isFetching = true;
+    this.hasCaughtUp = false;
     try {
       if (!this.copy) await this.restore();
       await this.fetchMissed();
+      this.hasCaughtUp = true;
     } catch (error) {
       // A refusal from before I joined says nothing about now.
       const isCurrent = !this.isClosed && entries === this.entries;

@@ -75,3 +75,18 @@ test('a jump that the reader has left behind opens no excerpt', async () => {
   await jump;
   expect(tab.copy(room.id).excerpt).toBeNull();
 });
+
+test('a late answer does not bring back an outcome that was cleared since', async () => {
+  const { room, messages, tab } = await longRoom(80);
+  tab.network.answerFate = () => 'hold';
+  const marking = tab.sync.markOutcome(room.id, messages[3].id, {
+    type: 'decision',
+    summary: 'Late',
+  });
+  await tab.network.settle();
+  must(await room.host.call('DELETE', `${room.path}/messages/${messages[3].id}/outcome`), 200);
+  await eventually(() => expect(tab.copy(room.id).marked).toEqual([]));
+  tab.network.heal();
+  await marking;
+  expect(tab.copy(room.id).marked).toEqual([]);
+});
