@@ -65,3 +65,26 @@ export async function scrollTimeline(page: Page, distance: number) {
   await timeline(page).hover({ position: { x: 4, y: 100 } });
   await page.mouse.wheel(0, distance);
 }
+
+export const offlineBanner = (page: Page) =>
+  page.getByRole('status').filter({ hasText: /^Offline/ });
+
+export async function goOffline(page: Page) {
+  await page.context().setOffline(true);
+  await expect(offlineBanner(page)).toBeVisible();
+}
+
+export const latestButton = (page: Page) => button(page, /^Latest$| new$/);
+
+/** The texts that people and agents have posted, as the server holds them. */
+export async function storedBodies(room: Meeting) {
+  const { messages } = await room.state();
+  return messages.filter(({ kind }) => kind === 'text').map(({ body }) => body);
+}
+
+export async function scrollToNote(page: Page, number: number, step: number) {
+  await expect(async () => {
+    await scrollTimeline(page, step);
+    await expect(message(page, note(number))).toBeInViewport({ timeout: 150 });
+  }).toPass({ intervals: [0] });
+}

@@ -24,7 +24,7 @@ export function useMentionCompletion(
   const participants = useActiveParticipants();
   // Counted from the end, the caret stays right while typing, before its own event arrives.
   const [afterCaret, setAfterCaret] = useState(0);
-  const [placedIn, setPlacedIn] = useState<string | null>(null);
+  const [placedIn, setPlacedIn] = useState(text || null);
   const [dismissedIn, setDismissedIn] = useState<string | null>(null);
   const [choice, setChoice] = useState(0);
 
@@ -58,7 +58,7 @@ export function useMentionCompletion(
       return true;
     },
     inputProps: {
-      // Replacing the text would otherwise send the caret to its end.
+      // The caret would otherwise go to the start of a draft, and the end of a replaced text.
       selection: text === placedIn ? { start: caret, end: caret } : undefined,
       onSelectionChange({ nativeEvent: { selection } }) {
         setAfterCaret(Math.max(0, text.length - selection.end));

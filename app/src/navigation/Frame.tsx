@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/frame/ToastHost';
@@ -8,7 +9,9 @@ import { SheetHost } from '@/components/sheet/SheetHost';
 import { useArrivals } from '@/hooks/useArrivals';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLayout } from '@/hooks/useLayout';
+import { useIsOffline } from '@/hooks/useRoom';
 import { onNotificationOpened } from '@/platform/notifications';
+import { useSpokenAlert } from '@/platform/useSpokenAlert';
 import { useLinks } from '@/stores/links';
 import { closeSheet, openSheet } from '@/stores/sheet';
 import { sync, useSync } from '@/stores/sync';
@@ -43,6 +46,7 @@ interface Props {
 
 /** What surrounds the screens: the sidebar, sheets and toasts. */
 export function Frame({ route, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { hasSidebar } = useLayout();
   const roomId = route && roomIdOf(route);
@@ -50,6 +54,7 @@ export function Frame({ route, children }: Props): ReactNode {
   useEffect(() => (roomId ? sync.watchRoom(roomId) : undefined), [roomId]);
   useEffect(() => closeSheet, [route?.key]);
   useEffect(() => hideToast, [roomId]);
+  useSpokenAlert(useIsOffline() ? t('common.offline') : null);
   useArrivals(roomId);
   useOutsideMoves(roomId);
 

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { RoomGate } from '@/components/room/RoomGate';
 import type { Routes } from '@/config/routes';
 import { useLayout } from '@/hooks/useLayout';
@@ -42,6 +43,9 @@ export function Screens(): ReactNode {
         // Without it the web's cards grow with their content, and nothing scrolls.
         cardStyle: { flex: 1 },
         animation: reducedMotion || hasSidebar ? 'none' : undefined,
+        // A phone's hidden screen would lose its scroll position.
+        detachPreviousScreen: Platform.OS === 'web',
+        gestureEnabled: Platform.OS === 'ios',
       }}
     >
       <Stack.Screen name="Rooms" component={RoomsScreen} />

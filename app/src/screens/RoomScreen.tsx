@@ -30,7 +30,7 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
 
   return (
     <View style={styles.screen}>
-      <AboveKeyboard style={styles.fill}>
+      <AboveKeyboard style={styles.talk}>
         <RoomHeader onBack={hasSidebar && !targetId ? undefined : () => navigation.pop()} />
         <FilterTabs filter={filter} onChange={setFilter} />
         <View style={styles.fill}>
@@ -53,5 +53,7 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  // As a window shrinks, the side panes go a frame late. A list with no width loses its place.
+  talk: { flex: 1, minWidth: 240 },
   unseen: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
 });

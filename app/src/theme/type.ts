@@ -16,6 +16,8 @@ export const FACES = {
   light: face('Lexend_300Light', '400'),
   regular: face('Lexend_400Regular', '400'),
   strong: face('Lexend_600SemiBold', '600'),
+  // Lexend has no italic, and iOS won't slant it.
+  italic: { fontStyle: 'italic', ...Platform.select({ ios: { fontFamily: 'System' } }) },
   mono: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 } satisfies Record<string, TextStyle>;
 

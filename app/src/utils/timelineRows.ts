@@ -1,12 +1,18 @@
 import type { Message } from '@meeting/core';
 import { calendarDate } from './dates';
 
+/** The message that a timeline opens at, and how it is set apart. */
+export interface Anchor {
+  id: string;
+  shownAs: 'unread' | 'target' | 'plain';
+}
+
 export interface TimelineRow {
   message: Message;
   pending: boolean;
   startsDay: boolean;
   /** How the message that the list opened at is shown. */
-  anchor: 'unread' | 'target' | null;
+  anchor: Anchor['shownAs'] | null;
 }
 
 const days = new WeakMap<Message, string>();
@@ -44,7 +50,7 @@ export function asMessage({ localId, roomId, body, createdAt }: Queued, me: stri
 export function timelineRows(
   messages: Message[],
   hasEarlier: boolean,
-  anchor: { id: string | null; shownAs: 'unread' | 'target' },
+  anchor: Anchor | null,
 ): TimelineRow[] {
   return messages.map((message, index) => {
     const previous = messages[index - 1];
@@ -52,7 +58,7 @@ export function timelineRows(
       message,
       pending: message.seq === Infinity,
       startsDay: previous ? dayOf(message) > dayOf(previous) : !hasEarlier,
-      anchor: message.id === anchor.id ? anchor.shownAs : null,
+      anchor: message.id === anchor?.id ? anchor.shownAs : null,
     };
   });
 }

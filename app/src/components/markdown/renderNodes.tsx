@@ -14,6 +14,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { SidewaysContent } from '@/components/message/SidewaysContent';
 import { FACES, PALETTES, TYPE } from '@/theme';
 import { Link } from './Link';
 import { Mentions } from './Mentions';
@@ -34,7 +35,7 @@ const styles = StyleSheet.create({
   quote: { gap: 8, paddingLeft: 12, borderLeftWidth: 3, borderColor: RULE },
   rule: { height: 1, marginVertical: 4, backgroundColor: RULE },
   strong: FACES.strong,
-  em: { fontStyle: 'italic' },
+  em: FACES.italic,
   struck: { textDecorationLine: 'line-through' },
   codeSpan: { ...FACES.mono, fontSize: 14, backgroundColor: WASH },
   codeBlock: { flexGrow: 0, borderRadius: 4, backgroundColor: WASH },
@@ -70,9 +71,11 @@ const unwrapped: RenderFunction = (node, children) => (
 /** Wide code and tables scroll sideways by themselves, and never widen the message. */
 const code: RenderFunction = (node) => (
   <ScrollView key={node.key} horizontal tabIndex={0} style={styles.codeBlock}>
-    <Prose variant="code" style={styles.code}>
-      {node.content.replace(/\n$/, '')}
-    </Prose>
+    <SidewaysContent>
+      <Prose variant="code" style={styles.code}>
+        {node.content.replace(/\n$/, '')}
+      </Prose>
+    </SidewaysContent>
   </ScrollView>
 );
 
@@ -131,7 +134,9 @@ const rules: RenderRules = {
       style={styles.table}
       contentContainerStyle={styles.tableBody}
     >
-      <View role="table">{children}</View>
+      <SidewaysContent>
+        <View role="table">{children}</View>
+      </SidewaysContent>
     </ScrollView>
   ),
   thead: unwrapped,

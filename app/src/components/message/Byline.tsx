@@ -28,6 +28,7 @@ export function Byline({ message, note, dated, onMenu }: Props): ReactNode {
       accessible
       accessibilityActions={onMenu && [{ name: 'activate', label: t('message.menu') }]}
       onAccessibilityAction={() => onMenu?.()}
+      onAccessibilityTap={() => onMenu?.()}
       style={styles.line}
     >
       <Text variant="strong" numberOfLines={1}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls';
@@ -6,11 +6,19 @@ import { SIZE, type Colour } from '@/theme';
 
 const FOLDED_HEIGHT = 336;
 
+/** Told just before content unfolds, so that a list can keep its top in place. */
+export const UnfoldContext = createContext<(() => void) | null>(null);
+
 /** Cuts tall content short. The button takes its room from the content, so nothing moves. */
 export function Fold({ colour, children }: { colour: Colour; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [tall, setTall] = useState(false);
   const [open, setOpen] = useState(false);
+  const onUnfold = use(UnfoldContext);
+  const toggle = (): void => {
+    if (!open) onUnfold?.();
+    setOpen(!open);
+  };
   return (
     <View>
       <View style={!open && [styles.clipped, tall && styles.folded]}>
@@ -28,7 +36,7 @@ export function Fold({ colour, children }: { colour: Colour; children: ReactNode
           colour={colour}
           icon={open ? 'chevron-up' : 'chevron-down'}
           label={open ? t('message.showLess') : t('message.showMore')}
-          onPress={() => setOpen(!open)}
+          onPress={toggle}
           style={styles.button}
         />
       )}

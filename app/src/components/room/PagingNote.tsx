@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ErrorText } from '@/components/controls';
-import { RADIUS, themedStyles } from '@/theme';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorText, Row } from '@/components/controls';
+import { RADIUS, SIZE, themedStyles } from '@/theme';
+
+interface Props {
+  text: string;
+  onRetry?: () => void;
+}
 
 /** Floats over the list, so that it moves no message. */
-export function PagingNote({ text }: { text: string | null }): ReactNode {
+export function PagingNote({ text, onRetry }: Props): ReactNode {
   const styles = useStyles();
-  if (!text) return null;
+  const { t } = useTranslation();
   return (
-    <View style={styles.note}>
+    <Row style={styles.note}>
       <ErrorText>{text}</ErrorText>
-    </View>
+      {onRetry && (
+        <Button variant="plain" colour="action" label={t('common.retry')} onPress={onRetry} />
+      )}
+    </Row>
   );
 }
 
@@ -19,8 +27,8 @@ const useStyles = themedStyles(({ raised }) => ({
     position: 'absolute',
     top: 4,
     alignSelf: 'center',
-    paddingHorizontal: 12,
-    paddingVertical: 6,
+    minHeight: SIZE.target,
+    paddingHorizontal: 16,
     borderRadius: RADIUS.pill,
     backgroundColor: raised,
   },

@@ -6,7 +6,12 @@ import { Failure } from '@/components/frame/Fetched';
 import { Page } from '@/components/frame/Page';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useIsHost } from '@/hooks/useRoom';
-import { RoomSettledContext, useRoomLoad, type RoomLoad } from '@/hooks/useRoomLoad';
+import {
+  RoomCaughtUpContext,
+  RoomSettledContext,
+  useRoomLoad,
+  type RoomLoad,
+} from '@/hooks/useRoomLoad';
 import { RoomScope } from './RoomScope';
 
 function NoCopy({ settled, failure, retry }: RoomLoad): ReactNode {
@@ -49,7 +54,9 @@ export function RoomGate({ roomId, hostOnly, children }: Props): ReactNode {
   return (
     <RoomScope roomId={roomId} fallback={fallback}>
       <RoomSettledContext value={load.settled}>
-        {hostOnly ? <HostOnly>{children}</HostOnly> : children}
+        <RoomCaughtUpContext value={load.caughtUp}>
+          {hostOnly ? <HostOnly>{children}</HostOnly> : children}
+        </RoomCaughtUpContext>
       </RoomSettledContext>
     </RoomScope>
   );

@@ -1,0 +1,124 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hairline } from '@/components/controls';
+import { UnfoldContext } from '@/components/message/Fold';
+import { MessageRow } from '@/components/message/MessageRow';
+import { useDates } from '@/hooks/useDates';
+import { useErrorText } from '@/hooks/useErrorText';
+import type { ReadingPlace } from '@/hooks/useReadingPlace';
+import { useRoomId } from '@/hooks/useRoom';
+import { sync } from '@/stores/sync';
+import { isSameRow, type TimelineRow } from '@/utils/timelineRows';
+import { LatestButton } from './LatestButton';
+import { PagingNote } from './PagingNote';
+import { READING_LIST, ReadingColumn } from './ReadingColumn';
+
+function DayLine({ moment }: { moment: string }): ReactNode {
+  return <Hairline label={useDates().day(moment)} />;
+}
+
+type List = RefObject<LegendListRef | null>;
+
+function Entry({ row, list }: { row: TimelineRow; list: List }): ReactNode {
+  const { t } = useTranslation();
+  const { message, pending, startsDay, anchor } = row;
+  const holdStill = (): void => {
+    list.current?.cancelScroll();
+    list.current?.anchorVisibleContent({ key: message.id });
+  };
+  return (
+    <ReadingColumn>
+      {startsDay && <DayLine moment={message.createdAt} />}
+      {anchor === 'unread' && <Hairline accent label={t('room.unreadLine')} />}
+      <UnfoldContext value={holdStill}>
+        <MessageRow message={message} pending={pending} highlighted={anchor === 'target'} />
+      </UnfoldContext>
+    </ReadingColumn>
+  );
+}
+
+const keyOf = ({ message }: TimelineRow): string => message.id;
+
+interface Props {
+  list: List;
+  rows: TimelineRow[];
+  place: ReadingPlace;
+  inView: boolean;
+  onLatest: () => void;
+}
+
+/** The rows of one opening of a timeline: it starts at their anchor, pages, and marks them read. */
+export function TimelineList({ list, rows, place, inView, onLatest }: Props): ReactNode {
+  const roomId = useRoomId();
+  const { settled, stretch, remember } = place;
+  const [seen, setSeen] = useState<{ topId?: string; bottomId?: string }>({});
+  const [nearBottom, setNearBottom] = useState(true);
+  const [failure, setFailure] = useState<unknown>(null);
+  const error = useErrorText(failure);
+  // The page that joins an excerpt to the timeline must not be followed to its end.
+  const hadLater = useDeferredValue(stretch.hasLater);
+  const atEnd = nearBottom && !stretch.hasLater;
+
+  useEffect(() => {
+    if (!settled || !seen.bottomId) return;
+    sync.markRead(roomId, seen.bottomId);
+    remember(atEnd ? undefined : seen.topId);
+  }, [settled, roomId, seen, atEnd, remember]);
+
+  const page = (): void => {
+    const edges = list.current?.getState();
+    if (!inView || !edges) return;
+    Promise.all([
+      edges.isNearStart && sync.loadEarlier(roomId),
+      edges.isNearEnd && sync.loadLater(roomId),
+    ]).then(() => setFailure(null), setFailure);
+  };
+  const pageAgain = useEffectEvent(() => error && page());
+  useEffect(() => {
+    if (settled) pageAgain();
+  }, [settled]);
+
+  const watchBottom = (): void => {
+    const state = list.current?.getState();
+    setNearBottom(state?.isWithinMaintainScrollAtEndThreshold ?? true);
+    state?.listen('isWithinMaintainScrollAtEndThreshold', setNearBottom);
+  };
+
+  const index = rows.findIndex(({ anchor }) => anchor !== null);
+  const viewPosition = rows[index]?.anchor === 'target' ? 0.3 : 0;
+  return (
+    <>
+      <LegendList
+        {...READING_LIST}
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        itemsAreEqual={isSameRow}
+        renderItem={({ item }) => <Entry row={item} list={list} />}
+        alignItemsAtEnd
+        maintainScrollAtEnd={!stretch.hasLater && !hadLater}
+        initialScrollAtEnd={index < 0}
+        initialScrollIndex={index < 0 ? undefined : { index, viewPosition }}
+        onStartReached={page}
+        onEndReached={page}
+        onStartReachedThreshold={1}
+        onEndReachedThreshold={1}
+        onReady={watchBottom}
+        onViewableItemsChanged={({ viewableItems }) => {
+          const stored = viewableItems.filter(({ item }) => !item.pending);
+          setSeen({ topId: stored[0]?.key, bottomId: stored.at(-1)?.key });
+        }}
+      />
+      {error && <PagingNote text={error} onRetry={page} />}
+      {!atEnd && <LatestButton onPress={onLatest} />}
+    </>
+  );
+}
