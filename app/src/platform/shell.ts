@@ -14,6 +14,9 @@ export function dressShell(scheme: Scheme, _language: string): void {
   void SystemUI.setBackgroundColorAsync(PALETTES[scheme].canvas);
 }
 
+/** Takes the last session's traces out of a browser's tab. */
+export const showSignedOut: (title: string, keepAddress: boolean) => void = () => {};
+
 export function restartApp(): void {
   void reloadAppAsync();
 }

@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactNode {
   if (!user) return null;
   return (
     <Page title={t('settings.title')}>
-      <NameSetting displayName={user.displayName} />
+      <NameSetting key={user.displayName} displayName={user.displayName} />
       <Choice
         label={t('settings.language')}
         options={(Object.keys(LANGUAGES) as Language[]).map((value) => ({

@@ -1,18 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { i18n } from '@/locales';
 import type { SecretLink } from '@/utils/secretLink';
 import { setServerUrl, useSession } from './session';
+import { showToast } from './toast';
 
 interface Links {
   invite: SecretLink | null;
   signInToken: string | null;
 }
 
+export const INVITE_KEY = 'invite';
+
 /** Opened links that wait for a press. The invite is stored, as sign-in may end in another tab. */
 export const useLinks = create<Links>()(
   persist((): Links => ({ invite: null, signInToken: null }), {
-    name: 'invite',
+    name: INVITE_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ invite }) => ({ invite }),
@@ -21,15 +25,18 @@ export const useLinks = create<Links>()(
 );
 
 export function receiveLink(link: SecretLink): void {
-  const signedOut = useSession.getState().status === 'signedOut';
+  const { user } = useSession.getState();
   if (link.kind === 'join') useLinks.setState({ invite: link });
-  else if (signedOut) useLinks.setState({ signInToken: link.secret });
-  if (signedOut && link.server !== null) setServerUrl(link.server);
+  // A link from a stranger must not swap the account for theirs.
+  else if (user) showToast(i18n.t('settings.signedInAs', { email: user.email }));
+  else useLinks.setState({ signInToken: link.secret });
+  if (!user && link.server !== null) setServerUrl(link.server);
 }
 
-/** Leaves alone a newer invite that has taken this one's place. */
+/** Leaves alone a newer invite in this one's place, and one whose offer a 401 cut short. */
 export function forgetInvite(invite: SecretLink): void {
-  if (useLinks.getState().invite === invite) useLinks.setState({ invite: null });
+  const isCurrent = useLinks.getState().invite === invite;
+  if (isCurrent && useSession.getState().user) useLinks.setState({ invite: null });
 }
 
 export function forgetSignInToken(): void {

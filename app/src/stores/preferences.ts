@@ -12,9 +12,11 @@ interface Preferences {
   notifiedUserId: string | null;
 }
 
+export const PREFERENCES_KEY = 'preferences';
+
 export const usePreferences = create<Preferences>()(
   persist((): Preferences => ({ language: null, theme: 'system', notifiedUserId: null }), {
-    name: 'preferences',
+    name: PREFERENCES_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

@@ -4,8 +4,9 @@ import { parseServerUrl } from '@/config/serverUrl';
 import { Confirm, Sheet } from '@/components/sheet';
 import { HandOverButton } from '@/components/signIn/HandOverButton';
 import { useGoTo } from '@/hooks/useGoTo';
-import { forgetInvite } from '@/stores/links';
+import { forgetInvite, useLinks } from '@/stores/links';
 import { useSession } from '@/stores/session';
+import { closeSheet } from '@/stores/sheet';
 import { sync } from '@/stores/sync';
 import type { SecretLink } from '@/utils/secretLink';
 
@@ -18,8 +19,12 @@ export function InviteOffer({ invite }: { invite: SecretLink }): ReactNode {
   const elsewhere = useSession(
     ({ serverUrl }) => server !== null && parseServerUrl(server) !== serverUrl,
   );
+  const answeredInOtherTab = useLinks((links) => links.invite === null);
 
   useEffect(() => () => forgetInvite(invite), [invite]);
+  useEffect(() => {
+    if (answeredInOtherTab) closeSheet();
+  }, [answeredInOtherTab]);
 
   if (elsewhere)
     return <Sheet title={t('join.title')} body={t('join.otherServer', { server: server ?? '' })} />;

@@ -26,7 +26,10 @@ function DeleteAccountSheet({ userId }: { userId: string }): ReactNode {
 
 export function AccountSettings({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const count = useSync(({ pending, discarded }) => pending.length + discarded.length);
+  const count = useSync(
+    ({ pending, discarded, drafts }) =>
+      [...pending, ...discarded, ...Object.values(drafts).filter((text) => text.trim())].length,
+  );
   const askToSignOut = (): void =>
     openSheet(
       <Confirm

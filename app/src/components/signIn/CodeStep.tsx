@@ -20,7 +20,7 @@ export function CodeStep({ email, delivery, onBack }: Props): ReactNode {
 
   const submit = (): void => {
     const code = cleanSignInCode(typed);
-    if (code.length !== SIGN_IN_CODE_LENGTH) return setNote('short');
+    if (code.length !== SIGN_IN_CODE_LENGTH || /\D/.test(code)) return setNote('short');
     setNote(null);
     task.run(() => signIn({ email, code }));
   };

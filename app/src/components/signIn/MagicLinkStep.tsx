@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorText } from '@/components/controls';
 import { useTask } from '@/hooks/useTask';
@@ -10,6 +10,7 @@ import { SignInStep } from './SignInStep';
 export function MagicLinkStep({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
   const task = useTask();
+  useEffect(() => forgetSignInToken, []);
   return (
     <SignInStep title={t('signIn.linkTitle')} body={t('signIn.linkBody')}>
       <ErrorText>{task.error}</ErrorText>
@@ -17,7 +18,7 @@ export function MagicLinkStep({ token }: { token: string }): ReactNode {
         variant="main"
         label={t('common.continue')}
         busy={task.busy}
-        onPress={() => task.run(() => signIn({ token }).then(forgetSignInToken))}
+        onPress={() => task.run(() => signIn({ token }))}
       />
       <Button variant="plain" label={t('signIn.useCode')} onPress={forgetSignInToken} />
     </SignInStep>
