@@ -7,15 +7,18 @@ import { useTask } from '@/hooks/useTask';
 import { useTranscript } from '@/hooks/useTranscript';
 import { saveMarkdown } from '@/platform/share';
 
-/** Laying out megabytes of text would freeze the screen. */
-const PREVIEW_LENGTH = 20_000;
+/** iOS draws a text as one bitmap, and megabytes of it would freeze any screen. */
+const PREVIEW_LENGTH = 4000;
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
+  const { preview, latest } = useTranscript();
   const task = useTask();
+  const save = (): void =>
+    task.run(() => latest().then(({ fileName, markdown }) => saveMarkdown(fileName, markdown)));
   return (
     <Page title={t('export.title')}>
-      <Fetched request={useTranscript()}>
+      <Fetched request={preview}>
         {({ fileName, markdown, fromCache }) => (
           <Column gap={12}>
             {fromCache && <Notice text={t('export.incomplete')} />}
@@ -24,7 +27,7 @@ export function ExportScreen(): ReactNode {
               icon="share-outline"
               label={t('export.save')}
               busy={task.busy}
-              onPress={() => task.run(() => saveMarkdown(fileName, markdown))}
+              onPress={save}
             />
             <ErrorText>{task.error}</ErrorText>
             <Hint>{fileName}</Hint>
