@@ -12,7 +12,7 @@ export interface AccountApi {
   setBlocked(participantId: string, blocked: boolean): Promise<void>;
   pushPlatforms(): Promise<PushPlatform[]>;
   savePushToken(platform: PushPlatform, token: string): Promise<void>;
-  dropPushToken(platform: PushPlatform, token: string): Promise<void>;
+  dropPushToken(): Promise<void>;
 }
 
 export function createAccountApi(send: Send): AccountApi {
@@ -40,7 +40,6 @@ export function createAccountApi(send: Send): AccountApi {
       send<{ platforms: PushPlatform[] }>({ url: '/api/push' }).then(({ platforms }) => platforms),
     savePushToken: (platform, token) =>
       send({ method: 'PUT', url: '/api/me/push-token', data: { platform, token } }),
-    dropPushToken: (platform, token) =>
-      send({ method: 'DELETE', url: '/api/me/push-token', data: { platform, token } }),
+    dropPushToken: () => send({ method: 'DELETE', url: '/api/me/push-token' }),
   };
 }

@@ -24,7 +24,6 @@ export async function turnNotificationsOn(userId: string): Promise<NotificationR
 }
 
 export async function turnNotificationsOff(): Promise<void> {
-  const token = await readPushToken();
-  if (PUSH_PLATFORM && token !== null) await api.dropPushToken(PUSH_PLATFORM, token);
+  if (PUSH_PLATFORM) await api.dropPushToken();
   setPreferences({ notifiedUserId: null });
 }
