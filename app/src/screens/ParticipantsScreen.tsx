@@ -19,7 +19,8 @@ export function ParticipantsScreen(): ReactNode {
     },
     {
       title: t('participants.former'),
-      members: participants.filter(({ state }) => state !== 'active'),
+      // An agent whose token was voided before it connected was never here.
+      members: participants.filter(({ state, invited }) => state !== 'active' && !invited),
     },
   ].filter(({ members }) => members.length > 0);
   return (

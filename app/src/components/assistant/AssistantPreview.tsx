@@ -2,11 +2,16 @@ import type { MarkedMessage } from '@meeting/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hint, Panel, Section, Text } from '@/components/controls';
+import { Hint, Icon, Panel, Section, Text } from '@/components/controls';
+import { OUTCOME_LOOK } from '@/components/outcome/look';
 import { OutcomeLine } from '@/components/outcome/OutcomeLine';
 import { useAgendaHeading } from '@/hooks/useAgenda';
 import { useRoom, useRoomId } from '@/hooks/useRoom';
 import { filterOutcomes, groupByAgenda, sortByDueDate } from '@/utils/outcomes';
+
+const iconOf = ({ outcome: { type } }: MarkedMessage): ReactNode => (
+  <Icon name={OUTCOME_LOOK[type].icon} size={18} colour={type} />
+);
 
 function Group({ title, messages }: { title: string; messages: MarkedMessage[] }): ReactNode {
   const navigation = useNavigation();
@@ -20,7 +25,7 @@ function Group({ title, messages }: { title: string; messages: MarkedMessage[] }
         {title}
       </Text>
       {messages.map((message) => (
-        <OutcomeLine key={message.id} message={message} onOpen={open} />
+        <OutcomeLine key={message.id} message={message} onOpen={open} icon={iconOf(message)} />
       ))}
     </Panel>
   );

@@ -12,17 +12,19 @@ import { OutcomeMark } from './OutcomeMark';
 interface Props {
   message: MarkedMessage;
   onOpen: (messageId: string) => void;
+  /** Shown in place of the mark, whose box would write to the room. */
+  icon?: ReactNode;
 }
 
 /** An outcome in brief, for the side pane and the assistant. */
-export function OutcomeLine({ message, onOpen }: Props): ReactNode {
+export function OutcomeLine({ message, onOpen, icon }: Props): ReactNode {
   const withheld = useWithheldText(message);
   const assignee = useParticipant(message.outcome.assigneeParticipantId);
   const task = useTask();
   return (
     <Row gap={4} style={styles.line}>
       <View style={styles.mark}>
-        {withheld === null && <OutcomeMark message={message} task={task} />}
+        {withheld === null && (icon ?? <OutcomeMark message={message} task={task} />)}
       </View>
       <Touchable onPress={() => onOpen(message.id)} style={styles.words}>
         <Column gap={0} fill>
