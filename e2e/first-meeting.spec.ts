@@ -17,8 +17,8 @@ test('two people and an agent meet, and a restart loses nothing', async ({ serve
   await signInByCode(host, server, newEmail());
   await giveName(host, 'Host');
   await button(host, 'Create').click();
-  await field(host, 'Title').fill('Launch review');
-  await field(host, 'Item 1').fill('Scope');
+  await expect(field(host, 'Title')).toBeFocused();
+  await host.keyboard.type('Launch review\nScope');
   await button(host, 'Save').click();
 
   await button(host, 'Invite people').click();

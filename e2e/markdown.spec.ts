@@ -27,12 +27,12 @@ test('formatting shows, HTML is text and only safe links open', async ({ server,
   await room.say(
     room.members[0],
     '**重要：**内容 "quoted" <b>tag</b>\n[safe](https://example.test/a) [unsafe](javascript:alert(1))\n\n' +
-      '- item\n\n```\nconst a = 1;\n```\n\n| Step | Owner |\n|-|-|\n| Dry run | Host |',
+      '- item\n\n```\nconst a = 1;\n```\n\n| Step | Owner |\n|-|-|\n| Dry run | |',
   );
   const page = await open(room.host, `/rooms/${room.id}`);
   const shown = message(page, '重要：内容 "quoted" <b>tag</b>');
   await expect(shown.getByRole('listitem')).toContainText('item');
-  await expect(shown.getByRole('cell')).toHaveText(['Dry run', 'Host']);
+  await expect(shown.getByRole('cell')).toHaveText(['Dry run', '']);
   await expect(shown.getByRole('link')).toHaveAttribute('href', 'https://example.test/a');
   await expect(shown.getByRole('link')).toHaveAttribute('rel', /noreferrer/);
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, meeting, PHONE, test } from './support';
+import { stored } from './support/access';
 import {
   button,
   chooseInRoomMenu,
@@ -103,7 +104,7 @@ test.describe('opening a room', () => {
     const { room, reader, path } = await roomOfNotes(server, 20);
     const page = await open(reader, path);
     await expect(shown(page, 20)).toBeInViewport();
-    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Note 20.'));
+    await expect.poll(() => stored(page)).toContain(note(20));
     await page.goto('/robots.txt');
     await seedNotes(room, room.host, 60, 21);
     await page.goto(path);

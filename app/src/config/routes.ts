@@ -28,3 +28,7 @@ export const ROUTE_PATHS: Record<keyof Routes, string> = {
   Reports: 'rooms/:roomId/reports',
   Settings: 'settings',
 };
+
+export function roomIdOf({ params }: { params?: object }): string | undefined {
+  return params && 'roomId' in params ? String(params.roomId) : undefined;
+}

@@ -1,4 +1,6 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
+import { roomIdOf } from '@/config/routes';
+import { useLayout } from './useLayout';
 
 interface GoTo {
   rooms: () => void;
@@ -6,20 +8,33 @@ interface GoTo {
   screen: (name: 'NewRoom' | 'Settings') => void;
 }
 
-/** Top-level moves. Each starts again from Rooms, so that the stack never piles up rooms. */
+type Route = { name: string; params?: object };
+
+const isConversation = ({ name, params = {} }: Route): boolean =>
+  name === 'Room' && !('message' in params);
+
+/** Top-level moves. Each closes any form or page. Beside a sidebar, Back retraces the rooms. */
 export function useGoTo(): GoTo {
   const navigation = useNavigation();
-  const overRooms = (...routes: { name: string; params?: object }[]): void =>
-    navigation.dispatch((state) =>
-      CommonActions.reset({
-        ...state,
-        index: routes.length,
-        routes: [...state.routes.slice(0, 1), ...routes],
-      }),
-    );
+  const { hasSidebar } = useLayout();
+
+  const rebuild = (build: (routes: Route[]) => Route[]): void =>
+    navigation.dispatch((state: NavigationState) => {
+      const routes = build(state.routes);
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes });
+    });
+
+  const open = (next: Route): void =>
+    rebuild((routes) => {
+      const last = routes.findLast(isConversation);
+      const trail = routes.slice(0, last ? routes.indexOf(last) + 1 : 1);
+      if (last && roomIdOf(last) === roomIdOf(next)) return trail;
+      return [...(hasSidebar ? trail : routes.slice(0, 1)), next];
+    });
+
   return {
-    rooms: () => overRooms(),
-    room: (roomId) => overRooms({ name: 'Room', params: { roomId } }),
-    screen: (name) => overRooms({ name }),
+    rooms: () => rebuild((routes) => routes.slice(0, 1)),
+    room: (roomId) => open({ name: 'Room', params: { roomId } }),
+    screen: (name) => open({ name }),
   };
 }

@@ -6,6 +6,7 @@ import { ToastHost } from '@/components/frame/ToastHost';
 import { InviteOffer } from '@/components/rooms/InviteOffer';
 import { RoomsList } from '@/components/rooms/RoomsList';
 import { SheetHost } from '@/components/sheet/SheetHost';
+import { roomIdOf } from '@/config/routes';
 import { useArrivals } from '@/hooks/useArrivals';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLayout } from '@/hooks/useLayout';
@@ -17,10 +18,6 @@ import { closeSheet, openSheet } from '@/stores/sheet';
 import { sync, useSync } from '@/stores/sync';
 import { hideToast } from '@/stores/toast';
 import { SIZE, themedStyles } from '@/theme';
-
-export function roomIdOf({ params }: { params?: object }): string | undefined {
-  return params && 'roomId' in params ? String(params.roomId) : undefined;
-}
 
 /** Moves that come from outside the screens: a link, a notification, or losing the room. */
 function useOutsideMoves(roomId: string | undefined): void {

@@ -1,8 +1,9 @@
+import { useNavigationState, type Route } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { RoomGate } from '@/components/room/RoomGate';
-import type { Routes } from '@/config/routes';
+import { roomIdOf, type Routes } from '@/config/routes';
 import { useLayout } from '@/hooks/useLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { AssistantScreen } from '@/screens/AssistantScreen';
@@ -15,22 +16,30 @@ import { ReportsScreen } from '@/screens/ReportsScreen';
 import { RoomScreen } from '@/screens/RoomScreen';
 import { RoomsScreen } from '@/screens/RoomsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
-import { Frame, roomIdOf } from './Frame';
+import { Frame } from './Frame';
 
 const Stack = createStackNavigator<Routes>();
 
-const gated = (hostOnly: boolean) =>
-  function Gated({ route, children }: { route: { params?: object }; children: ReactNode }) {
-    const roomId = roomIdOf(route) ?? '';
-    return (
-      <RoomGate key={roomId} roomId={roomId} hostOnly={hostOnly}>
-        {children}
-      </RoomGate>
-    );
-  };
+interface GateProps {
+  route: Route<string>;
+  hostOnly?: boolean;
+  children: ReactNode;
+}
 
-const forParticipants = gated(false);
-const forHost = gated(true);
+function Gate({ route, hostOnly = false, children }: GateProps): ReactNode {
+  const roomId = roomIdOf(route) ?? '';
+  // Rooms that I have moved on from stay in the stack for Back, but draw nothing.
+  const leftBehind = useNavigationState(({ routes }) => {
+    const index = routes.findIndex(({ key }) => key === route.key);
+    return index >= 0 && routes.slice(index).some((later) => roomIdOf(later) !== roomId);
+  });
+  if (leftBehind) return null;
+  return (
+    <RoomGate key={roomId} roomId={roomId} hostOnly={hostOnly}>
+      {children}
+    </RoomGate>
+  );
+}
 
 export function Screens(): ReactNode {
   const reducedMotion = useReducedMotion();
@@ -51,12 +60,12 @@ export function Screens(): ReactNode {
       <Stack.Screen name="Rooms" component={RoomsScreen} />
       <Stack.Screen name="NewRoom" component={NewRoomScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Group screenLayout={forParticipants}>
+      <Stack.Group screenLayout={(screen) => <Gate {...screen} />}>
         <Stack.Screen name="Room" component={RoomScreen} />
         <Stack.Screen name="Participants" component={ParticipantsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Group>
-      <Stack.Group screenLayout={forHost}>
+      <Stack.Group screenLayout={(screen) => <Gate {...screen} hostOnly />}>
         <Stack.Screen name="EditRoom" component={EditRoomScreen} />
         <Stack.Screen name="Invites" component={InvitesScreen} />
         <Stack.Screen name="Assistant" component={AssistantScreen} />

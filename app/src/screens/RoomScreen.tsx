@@ -23,6 +23,7 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
   const setFilter = (next: OutcomeFilter | undefined): void =>
     navigation.setParams({ filter: next });
 
+  const toRooms = hasSidebar ? undefined : () => navigation.popToTop();
   const showSent = (): void => {
     if (filter) setFilter(undefined);
     timeline.current?.showLatest();
@@ -31,7 +32,7 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
   return (
     <View style={styles.screen}>
       <AboveKeyboard style={styles.talk}>
-        <RoomHeader onBack={hasSidebar && !targetId ? undefined : () => navigation.pop()} />
+        <RoomHeader onBack={targetId ? () => navigation.pop() : toRooms} />
         <FilterTabs filter={filter} onChange={setFilter} />
         <View style={styles.fill}>
           {/* Stays laid out under a filter, so that All comes back at my place. */}

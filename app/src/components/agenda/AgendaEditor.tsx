@@ -1,7 +1,7 @@
 import { LIMITS } from '@meeting/core';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button, Column, Field, Hint, IconButton, Row, Section, Text } from '@/components/controls';
 import { useTextProblem } from '@/hooks/useTextField';
 import { randomId } from '@/platform/randomId';
@@ -15,13 +15,14 @@ interface RowProps {
   total: number;
   required: boolean;
   autoFocus: boolean;
+  titleRef: Ref<TextInput>;
   onChange: (item: AgendaDraftItem) => void;
   onMove: (by: number) => void;
   onRemove: () => void;
   onEnter: () => void;
 }
 
-function ItemFields(props: RowProps): ReactNode {
+function ItemFields({ titleRef, ...props }: RowProps): ReactNode {
   const { item, number, total, required, autoFocus, onChange, onMove, onRemove, onEnter } = props;
   const { t } = useTranslation();
   const badMinutes = Number.isNaN(readMinutes(item.minutes));
@@ -60,6 +61,7 @@ function ItemFields(props: RowProps): ReactNode {
             unlabelled
             label={t('roomForm.item', { number })}
             placeholder={t('roomForm.itemPlaceholder')}
+            ref={titleRef}
             autoFocus={autoFocus}
             value={item.title}
             onChangeText={(title) => onChange({ ...item, title })}
@@ -89,9 +91,10 @@ interface Props {
   onChange: (items: AgendaDraftItem[]) => void;
   /** True once saving was tried, when missing titles are pointed out. */
   checked: boolean;
+  firstFieldRef: Ref<TextInput>;
 }
 
-export function AgendaEditor({ items, onChange, checked }: Props): ReactNode {
+export function AgendaEditor({ items, onChange, checked, firstFieldRef }: Props): ReactNode {
   const { t } = useTranslation();
   const [addedKey, setAddedKey] = useState<string>();
   const full = items.length >= LIMITS.agendaItems;
@@ -119,6 +122,7 @@ export function AgendaEditor({ items, onChange, checked }: Props): ReactNode {
           number={index + 1}
           total={items.length}
           required={checked && filled.includes(item)}
+          titleRef={index === 0 ? firstFieldRef : null}
           autoFocus={item.key === addedKey}
           onChange={(changed) => onChange(items.map((other) => (other === item ? changed : other)))}
           onMove={(by) => place(item, index + by)}

@@ -33,13 +33,18 @@ export function MentionList({ candidates, highlighted, onChoose }: Props): React
 }
 
 const useStyles = themedStyles(({ canvas, line, wash }) => ({
+  // It floats, so that it moves no message.
   list: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
     marginBottom: 6,
     padding: 4,
     borderWidth: 1,
     borderColor: line,
     borderRadius: RADIUS.panel,
     backgroundColor: canvas,
+    boxShadow: '0 2px 10px rgba(0, 0, 0, 0.25)',
   },
   entry: { paddingHorizontal: 12 },
   highlighted: { backgroundColor: wash },

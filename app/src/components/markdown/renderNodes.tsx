@@ -19,8 +19,7 @@ import { FACES, PALETTES, TYPE } from '@/theme';
 import { Link } from './Link';
 import { Mentions } from './Mentions';
 import { Prose } from './Prose';
-
-const COLUMN_WIDTH = 120;
+import { Cell, Table } from './Table';
 
 // Greys that suit the canvas, a panel and the inverted bubble, in both schemes.
 const WASH = PALETTES.dark.wash;
@@ -40,10 +39,7 @@ const styles = StyleSheet.create({
   codeSpan: { ...FACES.mono, fontSize: 14, backgroundColor: WASH },
   codeBlock: { flexGrow: 0, borderRadius: 4, backgroundColor: WASH },
   code: { flexShrink: 0, maxWidth: undefined, padding: 12 },
-  table: { flexGrow: 0 },
   tableRow: { flexDirection: 'row', borderBottomWidth: 1, borderColor: RULE },
-  cell: { flexGrow: 1, width: COLUMN_WIDTH, paddingVertical: 6, paddingRight: 12 },
-  tableBody: { flexGrow: 1, flexDirection: 'column' },
 });
 
 const block = (style?: ViewStyle, role?: Role): RenderFunction =>
@@ -68,7 +64,13 @@ const unwrapped: RenderFunction = (node, children) => (
   <Fragment key={node.key}>{children}</Fragment>
 );
 
-/** Wide code and tables scroll sideways by themselves, and never widen the message. */
+const cell: RenderFunction = (node, children) => (
+  <Cell key={node.key} node={node}>
+    {children}
+  </Cell>
+);
+
+/** Wide code scrolls sideways by itself, and never widens the message. */
 const code: RenderFunction = (node) => (
   <ScrollView key={node.key} horizontal tabIndex={0} style={styles.codeBlock}>
     <SidewaysContent>
@@ -88,6 +90,8 @@ function variantUnder(parent: ASTNode | undefined): keyof typeof TYPE {
 const rules: RenderRules = {
   body: block(styles.blocks),
   paragraph: unwrapped,
+  // What an empty cell or heading holds.
+  inline: unwrapped,
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, unwrapped])),
   textgroup: (node, children, [parent]) => (
     <Prose key={node.key} variant={variantUnder(parent)}>
@@ -127,23 +131,15 @@ const rules: RenderRules = {
     </View>
   ),
   table: (node, children) => (
-    <ScrollView
-      key={node.key}
-      horizontal
-      tabIndex={0}
-      style={styles.table}
-      contentContainerStyle={styles.tableBody}
-    >
-      <SidewaysContent>
-        <View role="table">{children}</View>
-      </SidewaysContent>
-    </ScrollView>
+    <Table key={node.key} node={node}>
+      {children}
+    </Table>
   ),
   thead: unwrapped,
   tbody: unwrapped,
   tr: block(styles.tableRow, 'row'),
-  th: block(styles.cell, 'columnheader'),
-  td: block(styles.cell, 'cell'),
+  th: cell,
+  td: cell,
 };
 
 const renderer = new AstRenderer(rules, {});

@@ -2,6 +2,7 @@ import type { RoomInput } from '@meeting/core';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { AgendaEditor, blankItem } from '@/components/agenda/AgendaEditor';
 import { Button, Column, ErrorText, Field } from '@/components/controls';
 import { Confirm } from '@/components/sheet';
@@ -27,6 +28,7 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
   const [items, setItems] = useState(opened.items);
   const [checked, setChecked] = useState(false);
   const saved = useRef(false);
+  const firstItem = useRef<TextInput>(null);
   const task = useTask();
 
   usePreventRemove(title.value !== opened.title || items !== opened.items, ({ data }) => {
@@ -60,9 +62,11 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
         label={t('roomForm.title')}
         placeholder={t('roomForm.titlePlaceholder')}
         autoFocus={!initial && hasKeyboard()}
+        enterKeyHint="next"
+        onSubmitEditing={() => firstItem.current?.focus()}
         {...title}
       />
-      <AgendaEditor items={items} onChange={setItems} checked={checked} />
+      <AgendaEditor items={items} onChange={setItems} checked={checked} firstFieldRef={firstItem} />
       <Column>
         <ErrorText>{task.error}</ErrorText>
         <Button variant="main" label={t('common.save')} busy={task.busy} onPress={save} />
