@@ -124,6 +124,7 @@ test('deleting my account names my rooms, deletes them and leaves nothing here',
   const page = await open(room.host, '/settings');
   const tab = await anotherTab(page, `/rooms/${room.id}`);
   await expect(heading(tab, room.title)).toBeVisible();
+  await page.bringToFront();
   await button(page, 'Delete account').click();
   await expect(sheet(page)).toContainText(/deleted too\s*Launch review/);
   await confirm(page, 'Delete account');

@@ -122,6 +122,7 @@ test('signing out warns of unsent text, ends every tab and leaves the next perso
   const { room, member, page } = await readingMember(server, open);
   const tab = await anotherTab(page, `/rooms/${room.id}`);
   await expect(message(tab, SECRET)).toBeVisible();
+  await page.bringToFront();
   await page.context().setOffline(true);
   await send(page, 'Queued words.');
   await composer(page).fill('Half a thought');

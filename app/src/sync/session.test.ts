@@ -9,6 +9,8 @@ import {
   sharedTestServer,
 } from '../../testing/sync';
 import { INITIAL_STATE } from './state';
+import { SESSION_KEY } from './storage/keys';
+import { encodeRecord } from './storage/records';
 
 const server = sharedTestServer();
 const sessionOf = (tab) => tab.session.store.getState();
@@ -106,6 +108,14 @@ test('deleting the account leaves nothing on the device', async () => {
   await tab.pass(5000);
   expect(sessionOf(tab)).toMatchObject({ status: 'signedOut', lapsed: false });
   expect(tab.storage.text).toBe('');
+});
+
+test('a 401 that another tab meets after the deletion is no lapse', async () => {
+  const tab = await signedInTab(server, await server.signIn('Host'));
+  await tab.session.deleteAccount();
+  await tab.storage.openTab().storage.setItem(SESSION_KEY, encodeRecord('lapsed'));
+  await eventually(() => expect(tab.storage.text).toBe(''));
+  expect(sessionOf(tab).lapsed).toBe(false);
 });
 
 test('a typed server address is remembered, and cannot change under a token', async () => {

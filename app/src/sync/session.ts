@@ -129,7 +129,10 @@ export class Session {
       SESSION_KEY,
       (data) => data === 'lapsed' || areStrings(data?.serverUrl, data?.token, data?.user.id),
     );
-    await this.adopt(record);
+    // Another tab can meet its 401 just after this one ended the session on purpose.
+    const { status, lapsed } = this.store.getState();
+    const isLate = record === 'lapsed' && status === 'signedOut' && !lapsed;
+    await (isLate ? this.save(null) : this.adopt(record));
   }
 
   private async save(record: SessionRecord): Promise<void> {
