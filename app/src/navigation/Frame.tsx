@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -30,7 +30,9 @@ function useOutsideMoves(roomId: string | undefined): void {
   useEffect(() => {
     if (departed) showRooms();
   }, [departed]);
-  useEffect(() => onNotificationOpened((id) => showRoom(id)), []);
+  // A tap that launched the app is heard at once, but the navigator takes no move as it mounts.
+  const mounted = useDeferredValue(true, false);
+  useEffect(() => (mounted ? onNotificationOpened((id) => showRoom(id)) : undefined), [mounted]);
   useEffect(() => {
     if (invite) openSheet(<InviteOffer invite={invite} />);
   }, [invite]);
