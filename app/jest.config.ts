@@ -12,7 +12,11 @@ const COMPILED_PACKAGES = [
   'get-east-asian-width',
   'entities',
   'uuid',
+  'get-port',
 ];
+
+// Leaves Node's fetch in place of Expo's native one, for the tests' own calls to the server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 function project(platform: 'ios' | 'android') {
   const babel = {

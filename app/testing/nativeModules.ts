@@ -14,26 +14,35 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({
+    open: jest.fn(),
+    dismiss: jest.fn(),
+  }));
+}
 
-jest.mock('expo-notifications', () => {
-  const permission = async () => ({ granted: false, canAskAgain: true, status: 'undetermined' });
-  const subscribe = () => ({ remove: () => undefined });
-  return {
-    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-    addNotificationResponseReceivedListener: jest.fn(subscribe),
-    addPushTokenListener: jest.fn(subscribe),
-    clearLastNotificationResponse: jest.fn(),
-    getDevicePushTokenAsync: jest.fn(async () => ({ type: 'ios', data: 'device-token' })),
-    getLastNotificationResponse: jest.fn(() => null),
-    getPermissionsAsync: jest.fn(permission),
-    requestPermissionsAsync: jest.fn(permission),
-    setNotificationChannelAsync: jest.fn(async () => null),
-    setNotificationHandler: jest.fn(),
-    useLastNotificationResponse: jest.fn(() => null),
-  };
+// Jest's React Native calls itself 1000.0.0, which sends the stack navigator down an old path.
+Object.assign(require('react-native').Platform.constants.reactNativeVersion, {
+  major: 0,
+  minor: 86,
 });
 
-// Hermes has neither, so the app must bring its own or do without.
-Reflect.deleteProperty(Intl, 'PluralRules');
-Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+// Hermes has none of these, so the app must bring its own or do without.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) {
+  Reflect.deleteProperty(Intl, name);
+}

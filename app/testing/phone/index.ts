@@ -1,0 +1,3 @@
+export * from './app';
+export * from './system';
+export * from './user';
