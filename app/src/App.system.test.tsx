@@ -12,8 +12,6 @@ import { must } from '../../server/testing/client';
 import { meeting } from '../../server/testing/meeting';
 import {
   PUSH_TOKEN,
-  codeFor,
-  fill,
   find,
   goBack,
   launchApp,
@@ -23,6 +21,7 @@ import {
   seeNo,
   seeRoom,
   serverForFile,
+  signUp,
   system,
   tap,
 } from '../testing/phone';
@@ -35,11 +34,7 @@ describe('links', () => {
     const email = 'guest@example.test';
     launchApp({ link: handOverLink(server.url, room.code) });
     await see('You have an invite. Sign in to join the room.');
-    await fill('E-mail address', email);
-    await fill('Code', await codeFor(server, email, () => tap('Send code')));
-    await tap('Sign in');
-    await fill('Display name', 'Guest');
-    await tap('Continue');
+    await signUp(server, email, 'Guest');
     await see('You’re invited to a room');
     await tap('Join');
     await seeRoom(room.title);

@@ -6,7 +6,6 @@ import { Linking } from 'react-native';
 import { must } from '../../server/testing/client';
 import { agentOn } from '../../server/testing/meeting';
 import {
-  codeFor,
   eventually,
   fill,
   find,
@@ -20,6 +19,7 @@ import {
   seeNo,
   seeRoom,
   serverForFile,
+  signUp,
   tap,
   touchable,
 } from '../testing/phone';
@@ -39,11 +39,7 @@ test('a host holds a meeting, from sign-in to sharing its export', async () => {
   const email = 'host@example.test';
   launchApp();
   await fill('Server address', server.url.replace('http://', ''));
-  await fill('E-mail address', email);
-  await fill('Code', await codeFor(server, email, () => tap('Send code')));
-  await tap('Sign in');
-  await fill('Display name', 'Host');
-  await tap('Continue');
+  await signUp(server, email, 'Host');
 
   await see('No rooms yet');
   await tap('Create');

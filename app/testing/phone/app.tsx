@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
+import { SWRConfig } from 'swr';
 import { App } from '@/App';
 // Loaded ahead, as on a phone's single bundle, so that no wait includes compiling it.
 import '@/navigation/Workspace';
@@ -9,7 +10,7 @@ import { setServerUrl, signIn, signOut } from '@/stores/session';
 import { meeting } from '../../../server/testing/meeting';
 import { startServerProcess, type ServerProcess } from '../../../server/testing/process';
 import { system, type SystemOptions } from './system';
-import { find, tap } from './user';
+import { fill, find, tap } from './user';
 
 /** A real server for one test file. Its members are there once the first test starts. */
 export function serverForFile(env: () => Record<string, string> = () => ({})) {
@@ -18,6 +19,9 @@ export function serverForFile(env: () => Record<string, string> = () => ({})) {
   afterAll(() => server.dispose());
   return server;
 }
+
+// SWR never clears this timer, which would keep Jest's worker alive after the last test.
+SWRConfig.defaultValue.loadingTimeout = 0;
 
 let running;
 
@@ -34,8 +38,17 @@ export function launchApp(options: SystemOptions = {}) {
 }
 
 /** The code that the server prints for an address once `ask` has run. */
-export const codeFor = async (server: ServerProcess, email: string, ask: () => Promise<unknown>) =>
+const codeFor = async (server: ServerProcess, email: string, ask: () => Promise<unknown>) =>
   (await server.signInMail(email, ask)).code;
+
+/** A first sign-in, through the screens. */
+export async function signUp(server: ServerProcess, email: string, name: string) {
+  await fill('E-mail address', email);
+  await fill('Code', await codeFor(server, email, () => tap('Send code')));
+  await tap('Sign in');
+  await fill('Display name', name);
+  await tap('Continue');
+}
 
 /** A room on the server, whose member is signed in on this phone. */
 export async function memberOfRoom(server: ServerProcess, title?: string) {
