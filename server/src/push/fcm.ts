@@ -48,7 +48,13 @@ export async function fcmSender({ credentials, url }: FcmSettings): Promise<Push
       const message = {
         token,
         // The fields that expo-notifications builds its notification from.
-        data: { title, message: text, body: JSON.stringify({ roomId }), tag: roomId },
+        data: {
+          title,
+          message: text,
+          body: JSON.stringify({ roomId }),
+          tag: roomId,
+          channelId: 'default',
+        },
         android: { priority: 'HIGH', ttl: `${PUSH_LIFETIME_SECONDS}s` },
       };
       const access = await client.getAccessToken();

@@ -24,7 +24,12 @@ export function FilterTabs({ filter, onChange }: Props): ReactNode {
     })),
   ];
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+    >
       <Row gap={0} role="tablist" aria-label={t('filters.label')} style={styles.tabs}>
         {tabs.map(({ value, label }) => (
           <Touchable

@@ -33,11 +33,12 @@ function SheetFrame({ content, at }: OpenSheet): ReactNode {
   const { hasSidebar } = useLayout();
   const popover = hasSidebar && at && beside(at, width, height);
   const shape = hasSidebar ? styles.dialog : [styles.bottom, { paddingBottom: insets.bottom }];
+  const margins = { marginTop: insets.top + 24, marginBottom: hasSidebar ? insets.bottom + 24 : 0 };
   return (
     <AboveKeyboard style={[styles.stage, hasSidebar && styles.centred, !popover && styles.scrim]}>
       <SlideIn
         onAccessibilityEscape={closeSheet}
-        style={[styles.surface, shape, popover || { marginTop: insets.top + 24 }]}
+        style={[styles.surface, shape, popover || margins]}
       >
         <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
       </SlideIn>
@@ -69,7 +70,7 @@ export function SheetHost(): ReactNode {
 
 const useStyles = themedStyles(({ scrim, canvas, line }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: 24 },
+  centred: { justifyContent: 'center', alignItems: 'center' },
   scrim: { backgroundColor: scrim },
   backdrop: { ...StyleSheet.absoluteFill, cursor: 'auto' },
   surface: { zIndex: 1, flexShrink: 1, overflow: 'hidden', backgroundColor: canvas },
