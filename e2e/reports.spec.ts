@@ -1,6 +1,6 @@
 import { expect, meeting, must, PHONE, test } from './support';
 import { alert, confirm, expectNoTrace, field, heading } from './support/access';
-import { chip, sheet } from './support/outcomes';
+import { chip, longPress, sheet } from './support/outcomes';
 import { button, chooseInRoomMenu, message } from './support/room';
 
 const SPAM = 'Buy cheap watches.';
@@ -16,7 +16,7 @@ test('three reports hide a message, until the host restores it', async ({ server
     );
   const page = await open(reporter, `/rooms/${room.id}`, PHONE);
 
-  await message(page, SPAM).click({ button: 'right' });
+  await longPress(message(page, SPAM));
   await button(sheet(page), 'Report').tap();
   await expect(page.getByRole('radio')).toHaveText([
     'Spam',

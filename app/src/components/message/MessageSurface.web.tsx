@@ -7,6 +7,14 @@ const isSelecting = (): boolean => getSelection()?.isCollapsed === false;
 
 const isOnLink = (target: unknown): boolean => target instanceof Element && !!target.closest('a');
 
+/** Lifting the finger would otherwise click the menu entry that has appeared under it. */
+function swallowLift(): void {
+  addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), {
+    once: true,
+    capture: true,
+  });
+}
+
 /** On the web a message also answers to right-click, the keyboard and hovering. */
 export function MessageSurface(props: MessageSurfaceProps): ReactNode {
   const { onMenu, onPress, onAttention, style, children } = props;
@@ -36,7 +44,11 @@ export function MessageSurface(props: MessageSurfaceProps): ReactNode {
       role="article"
       testID="message"
       onPress={({ target }) => isSelecting() || isOnLink(target) || onPress?.()}
-      onLongPress={() => isSelecting() || onMenu?.()}
+      onLongPress={({ nativeEvent }) => {
+        if (!onMenu || isSelecting()) return;
+        if ('type' in nativeEvent && nativeEvent.type === 'touchstart') swallowLift();
+        onMenu();
+      }}
       style={[style, styles.surface, !onPress && styles.passive, !hasKeyboard() && styles.touched]}
       {...webHandlers}
     >
