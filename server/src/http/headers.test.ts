@@ -42,6 +42,21 @@ test('nor is a WebSocket handshake', async () => {
   expect(response.headers['x-robots-tag']).toBe('noindex, nofollow');
 });
 
+test.each([
+  ['a refused handshake', 400, { connection: 'Upgrade', upgrade: 'websocket' }],
+  ['a request that is too big to read', 431, { cookie: 'x'.repeat(20_000) }],
+])('nor is the answer to %s', async (_kind, status, headers) => {
+  const [response] = await once(
+    get(`${server.url}/socket.io/?transport=none`, { headers }),
+    'response',
+  );
+  response.resume();
+  expect([response.statusCode, response.headers['x-robots-tag']]).toEqual([
+    status,
+    'noindex, nofollow',
+  ]);
+});
+
 test('HTTPS is insisted on only when the public URL has it', async () => {
   const secure = await ownTestServer({ env: { PUBLIC_URL: 'https://meet.example.test' } });
   expect((await secure.call('GET', '/healthz')).headers.has('strict-transport-security')).toBe(
