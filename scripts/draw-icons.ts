@@ -1,5 +1,5 @@
 // Draws the app's mark, a round table with its seats, in every size that a platform asks for.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { APP } from './lib/paths';
@@ -49,4 +49,11 @@ savePng('assets/monochrome-icon.png', 1024, { scale: 0.48, ink: '#FFFFFF' });
 savePng('assets/splash.png', 1024, { scale: 0.64 });
 savePng('assets/notification-icon.png', 96, { scale: 0.92, ink: '#FFFFFF' });
 savePng('public/apple-touch-icon.png', 180, { scale: 0.7, corner: 0 });
-writeFileSync(join(APP, 'public/favicon.svg'), draw({ scale: 0.84, corner: 22 }));
+
+// Inline, because Chromium asks for a linked favicon again each time the address changes.
+const favicon = `data:image/svg+xml;base64,${btoa(draw({ scale: 0.84, corner: 22 }))}`;
+const page = join(APP, 'public/index.html');
+writeFileSync(
+  page,
+  readFileSync(page, 'utf8').replace(/(rel="icon"\s+href=")[^"]*/, `$1${favicon}`),
+);

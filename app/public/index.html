@@ -12,7 +12,11 @@
     <meta name="theme-color" content="#FAFAFA" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#242424" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link
+      rel="icon"
+      href="data:image/svg+xml;base64,PHN2ZyB4bWxucz0iaHR0cDovL3d3dy53My5vcmcvMjAwMC9zdmciIHZpZXdCb3g9Ii01MCAtNTAgMTAwIDEwMCI+PHJlY3QgeD0iLTUwIiB5PSItNTAiIHdpZHRoPSIxMDAiIGhlaWdodD0iMTAwIiByeD0iMjIiIGZpbGw9IiMyNDI0MjQiLz48ZyB0cmFuc2Zvcm09InNjYWxlKDAuODQpIj48Y2lyY2xlIHI9IjI0IiBmaWxsPSIjRUZBMDRFIi8+PHJlY3QgeD0iLTEwIiB5PSItNTAiIHdpZHRoPSIyMCIgaGVpZ2h0PSIyMCIgcng9IjEwIiBmaWxsPSIjOEU5QTdDIiB0cmFuc2Zvcm09InJvdGF0ZSgwKSIvPjxyZWN0IHg9Ii0xMCIgeT0iLTUwIiB3aWR0aD0iMjAiIGhlaWdodD0iMjAiIHJ4PSI0LjUiIGZpbGw9IiM4RTlBN0MiIHRyYW5zZm9ybT0icm90YXRlKDYwKSIvPjxyZWN0IHg9Ii0xMCIgeT0iLTUwIiB3aWR0aD0iMjAiIGhlaWdodD0iMjAiIHJ4PSIxMCIgZmlsbD0iIzhFOUE3QyIgdHJhbnNmb3JtPSJyb3RhdGUoMTIwKSIvPjxyZWN0IHg9Ii0xMCIgeT0iLTUwIiB3aWR0aD0iMjAiIGhlaWdodD0iMjAiIHJ4PSI0LjUiIGZpbGw9IiM4RTlBN0MiIHRyYW5zZm9ybT0icm90YXRlKDE4MCkiLz48cmVjdCB4PSItMTAiIHk9Ii01MCIgd2lkdGg9IjIwIiBoZWlnaHQ9IjIwIiByeD0iMTAiIGZpbGw9IiM4RTlBN0MiIHRyYW5zZm9ybT0icm90YXRlKDI0MCkiLz48cmVjdCB4PSItMTAiIHk9Ii01MCIgd2lkdGg9IjIwIiBoZWlnaHQ9IjIwIiByeD0iNC41IiBmaWxsPSIjOEU5QTdDIiB0cmFuc2Zvcm09InJvdGF0ZSgzMDApIi8+PC9nPjwvc3ZnPgo="
+      type="image/svg+xml"
+    />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       :root {
