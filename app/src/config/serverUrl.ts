@@ -1,5 +1,5 @@
 /** Hosts that seldom have a certificate: IP addresses, and names on the local network. */
-const LOCAL_HOST = /^([\d.]+|\[.*\]|[^.]+|.*\.(local|lan))$/;
+const LOCAL_HOST = /^([\d.]+|\[.*\]|[^.]+|.*\.local)$/;
 
 /** The origin of an address as people type or paste it, or null if it is none. */
 export function parseServerUrl(typed: string): string | null {
