@@ -51,8 +51,7 @@ export type ServerEvents = {
 
 /** `now` lets a device with a wrong clock count the agenda down correctly. */
 export type JoinAnswer =
-  | { version: number; present: string[]; now: string }
-  | { error: string; message: string };
+  { version: number; present: string[]; now: string } | { error: string; message: string };
 
 export interface ClientEvents {
   /** Names the room on screen, in place of any other. Repeated while it stays there. */
