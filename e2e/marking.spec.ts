@@ -105,6 +105,13 @@ test('overdue actions, and those whose owner has gone, stand out', async ({ serv
   await chooseInMessageMenu(page, TASK, 'Edit outcome');
   await button(page, 'Save').click();
   await expect(sheet(page)).toContainText('An action item needs an assignee.');
+  await button(page, 'Close').click();
+
+  await chooseInMessageMenu(page, TASK, 'Clear mark');
+  await button(toast(page), 'Undo').click();
+  await chip(page, 'You').click();
+  await button(page, 'Save').click();
+  await expect(message(page, TASK)).toContainText('Action → Hostoverdue, Feb 27, 2020');
 });
 
 test('only a person’s Confirm makes an agent’s proposal an outcome', async ({ server, open }) => {

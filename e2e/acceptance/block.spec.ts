@@ -28,5 +28,6 @@ test('Block', async ({ server, open }) => {
   await button(blocker, 'Unblock Member 1').click();
   await expect(blocker.getByText('You haven’t blocked anyone.')).toBeVisible();
   await blocker.getByRole('link', { name: room.title }).click();
+  await filterTab(blocker, 'All').click();
   await expect(message(blocker, 'A rude')).toHaveCount(3);
 });

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { SWRConfig } from 'swr';
 import { ROUTE_PATHS, type Routes } from '@/config/routes';
 import { useNotificationsOn } from '@/hooks/useNotificationsOn';
+import { forgetExport } from '@/platform/share';
 import { startClock } from '@/stores/clock';
 import { turnNotificationsOn } from '@/stores/notifications';
 import { startSync, useSync } from '@/stores/sync';
@@ -46,9 +47,12 @@ function useNavigationTheme(): Theme {
 export default function Workspace({ user }: { user: User }): ReactNode {
   const title = useTabTitle();
   const notify = useNotificationsOn();
+  const roomCount = useSync(({ summaries }) => summaries?.length);
 
   useEffect(() => startSync(user), [user]);
   useEffect(startClock, []);
+  // A shared transcript must outlive neither its room nor the session.
+  useEffect(() => forgetExport, [roomCount]);
   // Push tokens change, belong to a session, and outlive a permission that was taken back.
   useEffect(() => {
     if (notify) void quietly(turnNotificationsOn(user.id));

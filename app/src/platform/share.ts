@@ -2,10 +2,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-/** The receiving app may read the file after its sheet closes, so it stays until the next export. */
-export async function saveMarkdown(fileName: string, text: string): Promise<void> {
-  const folder = new Directory(Paths.cache, 'export/');
+const exportFolder = (): Directory => new Directory(Paths.cache, 'export/');
+
+export function forgetExport(): void {
+  const folder = exportFolder();
   if (folder.exists) folder.delete();
+}
+
+/** The receiving app may read the file after its sheet closes, so it stays until it is forgotten. */
+export async function saveMarkdown(fileName: string, text: string): Promise<void> {
+  forgetExport();
+  const folder = exportFolder();
   folder.create();
   // Given a bare name, `File` leaves `[` and `]` unescaped, and Android refuses such a URI.
   const file = new File(folder.uri + encodeURIComponent(fileName));

@@ -10,3 +10,6 @@ export const shareLink =
   'share' in navigator
     ? (url: string): void => void navigator.share({ url }).catch(() => {})
     : null;
+
+/** A download is the user's own file. */
+export function forgetExport(): void {}

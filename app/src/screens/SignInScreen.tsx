@@ -4,21 +4,25 @@ import { CodeStep } from '@/components/signIn/CodeStep';
 import { EmailStep } from '@/components/signIn/EmailStep';
 import { MagicLinkStep } from '@/components/signIn/MagicLinkStep';
 import { useLinks } from '@/stores/links';
+import { useSession } from '@/stores/session';
 
 export function SignInScreen(): ReactNode {
   const token = useLinks((links) => links.signInToken);
   const [email, setEmail] = useState('');
-  const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
+  const serverUrl = useSession((session) => session.serverUrl);
+  const [sent, setSent] = useState<{ delivery: CodeDelivery; serverUrl: string } | null>(null);
 
   if (token) return <MagicLinkStep token={token} />;
-  if (delivery)
-    return <CodeStep email={email} delivery={delivery} onBack={() => setDelivery(null)} />;
+  // A link can change the server, and a code must go only to the one that issued it.
+  if (sent?.serverUrl === serverUrl) {
+    return <CodeStep email={email} delivery={sent.delivery} onBack={() => setSent(null)} />;
+  }
   return (
     <EmailStep
       initialEmail={email}
-      onSent={(address, sentBy) => {
+      onSent={(address, delivery) => {
         setEmail(address);
-        setDelivery(sentBy);
+        setSent({ delivery, serverUrl: useSession.getState().serverUrl });
       }}
     />
   );

@@ -16,6 +16,7 @@ function followOtherTab(key: string | null): void {
 /** After a sign-out the next person starts at Rooms; after a 401, where they were. */
 function followSession({ user, lapsed }: SessionState, before: SessionState): void {
   if (!user && (before.user || before.lapsed)) showSignedOut(i18n.t('app.name'), lapsed);
+  if (!user && before.user && !lapsed) useLinks.setState({ invite: null });
 }
 
 /** Reads what the device remembers, and then the link that opened the app. */

@@ -16,11 +16,13 @@ export function FilterTabs({ filter, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const marked = useRoom((copy) => copy.marked);
+  // Offline, a room with very many outcomes has only its newest in the cache.
+  const orMore = useRoom(({ partial }) => (partial ? '+' : ''));
   const tabs = [
     { value: undefined, label: t('filters.all') },
     ...OUTCOME_FILTERS.map((value) => ({
       value,
-      label: `${t(`filters.${value}`)} ${filterOutcomes(marked, value).length}`,
+      label: `${t(`filters.${value}`)} ${filterOutcomes(marked, value).length}${orMore}`,
     })),
   ];
   return (
