@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { startPostgres, startRedis } from '../server/testing/services';
 import { launch } from './lib/run';
 
-const filters = process.argv.length > 2 ? process.argv.slice(2) : ['server/'];
+const filters = process.argv.length > 2 ? process.argv.slice(2) : ['server/', '.fault.test.ts'];
 const [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
 const vitest = launch('vitest', ['run', ...filters], {
   env: { TEST_DATABASE_URL: postgres.url, TEST_REDIS_URL: redis.url },

@@ -23,6 +23,10 @@ export class Daemon {
     private readonly options: DaemonOptions,
   ) {}
 
+  get pid() {
+    return this.child?.pid;
+  }
+
   async start() {
     if (this.child) return;
     const from = this.output.length;

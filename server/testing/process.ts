@@ -30,6 +30,7 @@ export async function startServerProcess(options: ServerProcessOptions = {}) {
   const server = {
     url,
     env: env as Record<string, string>,
+    pid: () => daemon.pid,
     output: () => daemon.output,
     start: () => daemon.start(),
     stop: (signal?: NodeJS.Signals) => daemon.stop(signal),
