@@ -45,6 +45,7 @@ export function FilteredList({ filter }: { filter: OutcomeFilter }): ReactNode {
   return (
     <LegendList
       {...READING_LIST}
+      estimatedItemSize={104}
       data={entries}
       keyExtractor={({ message }) => message.id}
       itemsAreEqual={isSameEntry}
