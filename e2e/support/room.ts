@@ -82,9 +82,13 @@ export async function storedBodies(room: Meeting) {
   return messages.filter(({ kind }) => kind === 'text').map(({ body }) => body);
 }
 
+/** On a busy machine a turn of the wheel can land late and overshoot, so it may turn back. */
 export async function scrollToNote(page: Page, number: number, step: number) {
   await expect(async () => {
-    await scrollTimeline(page, step);
+    const texts = await page.getByRole('article').allTextContents();
+    const drawn = texts.flatMap((text) => /Note (\d+)\./.exec(text)?.slice(1).map(Number) ?? []);
+    const passed = drawn.length > 0 && drawn.every((other) => (other - number) * step > 0);
+    await scrollTimeline(page, passed ? -step : step);
     await expect(message(page, note(number))).toBeInViewport({ timeout: 150 });
   }).toPass({ intervals: [0] });
 }
