@@ -26,6 +26,8 @@ export const en = {
     invalid_cursor: 'That message is no longer here.',
     code_invalid: 'Wrong code. Check it and try again.',
     code_expired: 'Code expired',
+    code_locked:
+      'Too many wrong codes were tried for this address. Sign in with the link that came with the code. After that, codes work again.',
     title_mismatch: 'That is not the room’s title.',
     unauthorized: 'Sign in again to go on.',
     host_only: 'Only the host can do that.',

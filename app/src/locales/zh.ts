@@ -28,6 +28,7 @@ export const zh: Translation = {
     invalid_cursor: '这条消息已不存在。',
     code_invalid: '验证码不正确，请检查后重试。',
     code_expired: '验证码已过期',
+    code_locked: '此邮箱的验证码输错次数过多。请用随验证码发送的链接登录，之后验证码即可恢复使用。',
     title_mismatch: '与会议室标题不一致。',
     unauthorized: '请重新登录。',
     host_only: '只有主持人可以执行此操作。',
