@@ -3,7 +3,6 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   type ViewStyle,
@@ -11,7 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SlideIn } from '@/components/frame/SlideIn';
 import { useLayout } from '@/hooks/useLayout';
-import { AboveKeyboard } from '@/platform/keyboard';
+import { AboveKeyboard, SheetScrollView } from '@/platform/keyboard';
 import { closeSheet, useSheet, type OpenSheet, type Point } from '@/stores/sheet';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
 import { SHEET_TITLE_ID } from './Sheet';
@@ -32,7 +31,12 @@ function SheetFrame({ content, at }: OpenSheet): ReactNode {
   const { width, height } = useWindowDimensions();
   const { hasSidebar } = useLayout();
   const popover = hasSidebar && at && beside(at, width, height);
-  const shape = hasSidebar ? styles.dialog : [styles.bottom, { paddingBottom: insets.bottom }];
+  const inset = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
+  const shape = hasSidebar ? styles.dialog : [styles.bottom, inset];
   const margins = { marginTop: insets.top + 24, marginBottom: hasSidebar ? insets.bottom + 24 : 0 };
   return (
     <AboveKeyboard style={[styles.stage, hasSidebar && styles.centred, !popover && styles.scrim]}>
@@ -40,7 +44,7 @@ function SheetFrame({ content, at }: OpenSheet): ReactNode {
         onAccessibilityEscape={closeSheet}
         style={[styles.surface, shape, popover || margins]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+        <SheetScrollView keyboardShouldPersistTaps="handled">{content}</SheetScrollView>
       </SlideIn>
       {/* Last, so that the focus starts in the sheet. */}
       <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.backdrop} />
