@@ -4,6 +4,7 @@ export const ERROR_STATUS = {
   invalid_cursor: 400,
   code_invalid: 400,
   code_expired: 400,
+  code_locked: 400,
   title_mismatch: 400,
   unauthorized: 401,
   host_only: 403,

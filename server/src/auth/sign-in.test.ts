@@ -61,7 +61,7 @@ describe('a code', () => {
     travel(DAY);
     await sweep(server.services);
     const { code, token } = await ask(email);
-    expect(must(await verify({ email, code }), 400).message).toMatch(/link/);
+    expect(must(await verify({ email, code }), 400, 'code_locked').message).toMatch(/link/);
     must(await verify({ token }), 200);
     must(await verify({ email, code: (await ask(email)).code }), 200);
   });

@@ -70,10 +70,7 @@ async function spend(db: Db, proof: SignInProof): Promise<string | ApiError> {
   // Wrong guesses never spend the link, or a stranger could lock the owner out.
   if ('code' in proof) {
     if (sent.wrongStreak >= LONGEST_WRONG_STREAK) {
-      return new ApiError(
-        'code_expired',
-        'Too many wrong codes. Use the link in the mail instead.',
-      );
+      return new ApiError('code_locked', 'Too many wrong codes. Use the link in the mail instead.');
     }
     if (sent.wrongTries >= MOST_WRONG_TRIES) return codeExpired();
     if (hashSecret(sent.linkHash + proof.code) !== sent.codeHash) {
