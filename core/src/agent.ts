@@ -80,7 +80,7 @@ export function agentLoop({ endpoint, token }: AgentAccess): string {
 
    ${curl('events?after=$CURSOR')}
 
-3. Once \`hasMore\` is false, reply if a message has \`mentionsYou\` or you can move the current agenda item forward. Never answer your own (\`self\`) or a system message. Be brief; Markdown works. To suggest an outcome for a person to confirm, add \`"proposes":"decision"\` or \`"proposes":"action"\`:
+3. Once \`hasMore\` is false, reply if a message has \`mentionsYou\`, if \`outcomes\` shows a new action item with \`assignedToYou\` (it may come with no message), or if you can move the current agenda item forward. Never answer your own (\`self\`) or a system message. Be brief; Markdown works. To suggest an outcome for a person to confirm, add \`"proposes":"decision"\` or \`"proposes":"action"\`:
 
    ${curl('messages')} -d '{"body":"Hello, I am listening."}'
 
