@@ -60,7 +60,7 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
     const presence = new Presence(io, store, log, redis !== undefined);
     undo.push(() => presence.close());
     const limits = new Limits(settings.rateLimitFactor, redis?.commands);
-    const courier = courierFor(settings, parts.terminal ?? process.stdout, log);
+    const courier = await courierFor(settings, parts.terminal ?? process.stdout, log);
     const signIn = parts.signIn ?? oneTimeCodes(store, courier, publicUrl);
     const shutdown = new AbortController();
     const closing = shutdown.signal;

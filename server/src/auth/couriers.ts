@@ -1,6 +1,5 @@
 import type { Writable } from 'node:stream';
 import type { CodeDelivery } from '@meeting/core';
-import { createTransport } from 'nodemailer';
 import { ApiError } from '../http/errors';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
@@ -41,13 +40,18 @@ const WORDING: Record<Language, (letter: Letter) => { subject: string; paragraph
 /** Left alone, nodemailer waits minutes for a mail server that hangs. */
 const TIMEOUT_MS = 8000;
 
-export function courierFor({ mail }: Settings, terminal: Writable, log: Log): Courier {
+export async function courierFor(
+  { mail }: Settings,
+  terminal: Writable,
+  log: Log,
+): Promise<Courier> {
   if (!mail) {
     return async ({ email, code, link }) => {
       terminal.write(`Sign-in code for ${email}: ${code}\n${link}\n`);
       return 'console';
     };
   }
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: mail.smtpUrl,
     dnsTimeout: TIMEOUT_MS,

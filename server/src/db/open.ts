@@ -2,16 +2,14 @@ import { mkdirSync } from 'node:fs';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { describeCause, StartupError } from '../startup-error';
+import { openPostgres } from './postgres';
 import { databaseFile, openSqlite } from './sqlite';
 import type { Store } from './store';
 
 /** Opens the database that the settings name, and brings its schema up to date. */
 export async function openStore({ databaseUrl, dataDir }: Settings, log: Log): Promise<Store> {
   try {
-    if (databaseUrl) {
-      const { openPostgres } = await import('./postgres');
-      return await openPostgres(databaseUrl, log);
-    }
+    if (databaseUrl) return await openPostgres(databaseUrl, log);
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     return await openSqlite(databaseFile(dataDir), log);
   } catch (error) {

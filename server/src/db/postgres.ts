@@ -1,12 +1,12 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
 import type { Log } from '../log';
 import { migrate } from './migrate';
 import type { Tables } from './schema';
 import type { Store } from './store';
 
 export async function openPostgres(connectionString: string, log: Log): Promise<Store> {
-  const pool = new pg.Pool({
+  const { Pool } = await import('pg');
+  const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: 5000,
     keepAlive: true,

@@ -1,5 +1,5 @@
-import { createAdapter } from '@socket.io/redis-adapter';
-import { Redis } from 'ioredis';
+import type { createAdapter } from '@socket.io/redis-adapter';
+import type { Redis } from 'ioredis';
 import type { Log } from '../log';
 import { describeCause, StartupError } from '../startup-error';
 
@@ -11,18 +11,21 @@ export interface RedisLink {
   close(): void;
 }
 
-/** Socket.IO's adapter never waits for its commands, so one that failed would end the process. */
-class ForgivingRedis extends Redis {
-  override sendCommand(...args: Parameters<Redis['sendCommand']>): unknown {
-    args[0].promise.catch(() => {});
-    return super.sendCommand(...args);
-  }
-}
-
 /** Long enough for the other servers to be back too. */
 const SETTLE_MS = 1000;
 
 export async function connectRedis(url: string, log: Log): Promise<RedisLink> {
+  const { Redis } = await import('ioredis');
+  const { createAdapter } = await import('@socket.io/redis-adapter');
+
+  /** Socket.IO's adapter never waits for its commands, so one that failed would end the process. */
+  class ForgivingRedis extends Redis {
+    override sendCommand(...args: Parameters<Redis['sendCommand']>): unknown {
+      args[0].promise.catch(() => {});
+      return super.sendCommand(...args);
+    }
+  }
+
   // Without an offline queue, an outage neither delays requests nor fills memory.
   const open = (): Redis =>
     new ForgivingRedis(url, {
