@@ -98,3 +98,11 @@ test('“Join with invite” takes a whole link, or a code however it was typed'
   await joinWith(page, ` ${typed.code.toLowerCase().replace(/\w/g, wide).replaceAll('-', ' ')}\n`);
   await expect(heading(page, 'By code')).toBeVisible();
 });
+
+test('a code that is a character short says so', async ({ server, open }) => {
+  const { code } = await meeting(server, 0);
+  const page = await open(await server.signIn('Member A'));
+  await joinWith(page, code.slice(0, -1));
+  await expect(alert(page)).toHaveText('Invite no longer valid');
+  await expect(page.getByText('A code has 16 characters; this has 15.')).toBeVisible();
+});

@@ -43,6 +43,7 @@ test('Assistant consent', async ({ server, open }) => {
 
   await button(page, 'Back').click();
   await chooseInRoomMenu(page, 'Assistant');
+  await expect(toggle(page, 'The assistant is on')).toBeChecked();
   await toggle(page, 'Disable').click();
   await expect(page.getByText('The assistant is off')).toBeVisible();
   await button(page, 'Back').click();

@@ -5,6 +5,7 @@ import { device } from '@/platform/device';
 import { PUSH_PLATFORM, showNotification } from '@/platform/notifications';
 import { onMessageArrived, sync, useSync } from '@/stores/sync';
 import { quietly } from '@/sync/quietly';
+import { plainText } from '@/utils/markdown';
 import { useNotificationsOn } from './useNotificationsOn';
 
 const ANNOUNCED_LENGTH = 300;
@@ -21,7 +22,9 @@ export function useArrivals(roomOnScreen: string | undefined): void {
     () =>
       onMessageArrived(async ({ roomId, participantId, body }, { title }) => {
         if (roomId === roomOnScreen && device.isForeground()) {
-          announce(`${nameOf(roomId, participantId)}: ${body.slice(0, ANNOUNCED_LENGTH)}`);
+          announce(
+            `${nameOf(roomId, participantId)}: ${plainText(body.slice(0, ANNOUNCED_LENGTH))}`,
+          );
         } else if (notify && !PUSH_PLATFORM) {
           // The Rooms list knows no names.
           if (!nameOf(roomId, participantId)) await quietly(sync.loadRoom(roomId));

@@ -1,7 +1,18 @@
 import { useWindowDimensions } from 'react-native';
 import { BREAKPOINT } from '@/theme';
 
-export function useLayout(): { hasSidebar: boolean; hasPane: boolean } {
+interface Layout {
+  /** The smallest phones, and any phone with large text. */
+  cramped: boolean;
+  hasSidebar: boolean;
+  hasPane: boolean;
+}
+
+export function useLayout(): Layout {
   const { width } = useWindowDimensions();
-  return { hasSidebar: width >= BREAKPOINT.sidebar, hasPane: width >= BREAKPOINT.pane };
+  return {
+    cramped: width < BREAKPOINT.roomy,
+    hasSidebar: width >= BREAKPOINT.sidebar,
+    hasPane: width >= BREAKPOINT.pane,
+  };
 }

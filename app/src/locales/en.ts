@@ -104,6 +104,7 @@ export const en = {
   join: {
     field: 'Join with invite',
     action: 'Join',
+    miscount: 'A code has {{wanted}} characters; this has {{length}}.',
     title: 'You’re invited to a room',
     body: 'Everyone in it, agents included, will see your name and what you write.',
     openInApp: 'Open in the phone app',
@@ -191,6 +192,7 @@ export const en = {
   },
   message: {
     menu: 'Message menu',
+    holdHint: 'Long-press a message to mark it.',
     sending: 'Sending…',
     pending: 'Pending',
     hidden: 'Message hidden after reports',
@@ -206,6 +208,7 @@ export const en = {
   },
   composer: {
     placeholder: 'Message the room',
+    shortPlaceholder: 'Message',
     send: 'Send',
     mentions: 'Mention someone',
     off: {
@@ -349,8 +352,8 @@ export const en = {
     consentBody:
       'Processing happens on this device, and nothing leaves it. No outside model is used, and the preview is never posted to the room.',
     enable: 'Enable',
-    disable: 'Disable',
-    disableHint: 'Only you see this preview. You’ll be asked again before it is turned back on.',
+    on: 'The assistant is on',
+    disableHint: 'Only you see this preview. Disable it, and you’ll be asked again next time.',
     byAgenda: 'By agenda item',
     byAssignee: 'Open actions by assignee',
     empty: 'Nothing to sort yet. Mark a decision or an action item first.',

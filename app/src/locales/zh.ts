@@ -104,7 +104,8 @@ export const zh: Translation = {
   join: {
     field: '通过邀请加入',
     action: '加入',
-    title: '你被邀请加入会议室',
+    miscount: '邀请码应为 {{wanted}} 位，这里是 {{length}} 位。',
+    title: '邀请你加入会议室',
     body: '会议室里的所有人（包括智能体）都能看到你的名称和发言。',
     openInApp: '在手机应用中打开',
     otherServer: '这份邀请属于 {{server}}，请先退出登录，再重新打开链接。',
@@ -158,7 +159,7 @@ export const zh: Translation = {
     endBody: '会议室将变为只读，之后可以重新开启。',
     endDecisions_other: '{{count}} 项决定',
     endOpen_other: '{{count}} 项待办',
-    endBare: '尚无成果',
+    endBare: '尚无结论',
   },
   agenda: {
     title: '议程',
@@ -169,7 +170,7 @@ export const zh: Translation = {
     over: '超时 {{minutes}} 分钟',
     next: '下一项',
     nextItem: '下一议题',
-    outcomes_other: '{{count}} 项成果',
+    outcomes_other: '{{count}} 项结论',
     bareHint: '“{{title}}”还没有决定或行动项。',
     goBack: '回到该议题',
     hostHint: '选择一个议题，会议就会切换过去。',
@@ -187,6 +188,7 @@ export const zh: Translation = {
   },
   message: {
     menu: '消息菜单',
+    holdHint: '长按消息即可标记。',
     sending: '发送中…',
     pending: '待发送',
     hidden: '消息因被举报已隐藏',
@@ -202,6 +204,7 @@ export const zh: Translation = {
   },
   composer: {
     placeholder: '发送消息',
+    shortPlaceholder: '消息',
     send: '发送',
     mentions: '提及某人',
     off: {
@@ -235,15 +238,15 @@ export const zh: Translation = {
     action: '行动项',
     mark: { decision: '标记为决定', action: '标记为行动项' },
     confirm: { decision: '确认决定', action: '确认行动项' },
-    edit: '编辑成果',
+    edit: '编辑结论',
     clear: '清除标记',
     cleared: '标记已清除。',
     ticked: '行动项已完成。',
     markedBy: '由 {{name}} 标记',
     assignedTo: '行动项 → {{name}}',
     tick: '完成：{{text}}',
-    due: '{{date}} 截止',
-    overdue: '已逾期，{{date}}',
+    due: '截止：{{date}}',
+    overdue: '已逾期：{{date}}',
     done: '已完成',
     orphaned: '需要新的负责人',
     showInContext: '在对话中查看',
@@ -264,7 +267,7 @@ export const zh: Translation = {
     title: '参与者',
     kind: { human: '真人', agent: '智能体' },
     role: { host: '主持人', member: '成员', agent: '智能体' },
-    state: { active: '在会', removed: '已移出', left: '已退出' },
+    state: { active: '已加入', removed: '已移出', left: '已退出' },
     presence: {
       here: '在场',
       away: '不在场',
@@ -342,8 +345,8 @@ export const zh: Translation = {
     consentBody:
       '所有处理都在本设备上完成，数据不会离开设备。不使用外部模型，预览也不会发到会议室。',
     enable: '启用',
-    disable: '停用',
-    disableHint: '只有你能看到此预览。再次开启前会重新征求你的同意。',
+    on: '助手已开启',
+    disableHint: '只有你能看到此预览。停用后，再次开启前会重新征求你的同意。',
     byAgenda: '按议题',
     byAssignee: '按负责人列出的待办',
     empty: '暂无可整理的内容，请先标记决定或行动项。',
@@ -397,7 +400,7 @@ export const zh: Translation = {
     deleteAccount: '删除账号',
     deleteTitle: '删除你的账号？',
     deleteBody:
-      '你的邮箱、名称、登录状态、屏蔽列表和消息内容都会被清除。被标记为成果的消息会保留，署名为“Deleted user”。此操作无法撤销。',
+      '你的邮箱、名称、登录状态、屏蔽列表和消息内容都会被清除。被标记为结论的消息会保留，署名为“Deleted user”。此操作无法撤销。',
     deleteRooms: '你主持的以下会议室也会被删除',
   },
 };

@@ -11,10 +11,12 @@ import { useArrivals } from '@/hooks/useArrivals';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLayout } from '@/hooks/useLayout';
 import { useIsOffline } from '@/hooks/useRoom';
+import { useRoomNews } from '@/hooks/useRoomNews';
+import { recoverFocus } from '@/platform/focus';
 import { onNotificationOpened } from '@/platform/notifications';
 import { useSpokenAlert } from '@/platform/useSpokenAlert';
 import { useLinks } from '@/stores/links';
-import { closeSheet, openSheet } from '@/stores/sheet';
+import { closeSheet, openSheet, useSheet } from '@/stores/sheet';
 import { sync, useSync } from '@/stores/sync';
 import { hideToast } from '@/stores/toast';
 import { SIZE, themedStyles } from '@/theme';
@@ -39,7 +41,7 @@ function useOutsideMoves(roomId: string | undefined): void {
 }
 
 interface Props {
-  route: { key: string; params?: object } | undefined;
+  route: { key: string; name: string; params?: object } | undefined;
   children: ReactNode;
 }
 
@@ -48,13 +50,16 @@ export function Frame({ route, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasSidebar } = useLayout();
+  const sheetIsOpen = useSheet(({ sheet }) => sheet !== null);
   const roomId = route && roomIdOf(route);
 
   useEffect(() => (roomId ? sync.watchRoom(roomId) : undefined), [roomId]);
   useEffect(() => closeSheet, [route?.key]);
   useEffect(() => hideToast, [roomId]);
+  useEffect(recoverFocus, [route?.key, sheetIsOpen]);
   useSpokenAlert(useIsOffline() ? t('common.offline') : null);
   useArrivals(roomId);
+  useRoomNews(roomId);
   useOutsideMoves(roomId);
 
   return (
@@ -66,7 +71,7 @@ export function Frame({ route, children }: Props): ReactNode {
       )}
       <View role="main" style={styles.main}>
         {children}
-        <ToastHost />
+        <ToastHost overRoom={route?.name === 'Room'} />
       </View>
       <SheetHost />
     </SafeAreaView>

@@ -43,9 +43,9 @@ export function AssistantScreen(): ReactNode {
       {enabled && (
         <>
           <SwitchRow
-            label={t('assistant.disable')}
+            label={t('assistant.on')}
             hint={t('assistant.disableHint')}
-            on={false}
+            on
             onChange={() => task.run(disable)}
           />
           <ErrorText>{task.error}</ErrorText>

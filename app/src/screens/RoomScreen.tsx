@@ -3,19 +3,21 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ComposerArea } from '@/components/composer/ComposerArea';
-import { FilteredList } from '@/components/outcome/FilteredList';
+import { FilteredViews } from '@/components/outcome/FilteredViews';
 import { FilterTabs } from '@/components/outcome/FilterTabs';
 import { RoomHeader } from '@/components/room/RoomHeader';
 import { RoomPane } from '@/components/room/RoomPane';
 import { Timeline, type TimelineHandle } from '@/components/room/Timeline';
 import type { Routes } from '@/config/routes';
 import { useLayout } from '@/hooks/useLayout';
+import { useRoom } from '@/hooks/useRoom';
 import { AboveKeyboard } from '@/platform/keyboard';
 import { OUTCOME_FILTERS, type OutcomeFilter } from '@/utils/outcomes';
 
 export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room'>): ReactNode {
   const { hasSidebar, hasPane } = useLayout();
   const focused = useIsFocused();
+  const greeting = useRoom((copy) => copy.timeline.messages.length === 0);
   const timeline = useRef<TimelineHandle>(null);
   const targetId = route.params.message;
   // The address bar can hold anything.
@@ -34,17 +36,11 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
       <AboveKeyboard style={styles.talk}>
         <RoomHeader onBack={targetId ? () => navigation.pop() : toRooms} />
         <FilterTabs filter={filter} onChange={setFilter} />
-        <View style={styles.fill}>
-          {/* Stays laid out under a filter, so that All comes back at my place. */}
-          <View
-            aria-hidden={Boolean(filter)}
-            style={[StyleSheet.absoluteFill, filter && styles.unseen]}
-          >
-            <Timeline ref={timeline} targetId={targetId} inView={focused && !filter} />
-          </View>
-          {filter && <FilteredList key={filter} filter={filter} />}
-        </View>
+        <FilteredViews filter={filter}>
+          <Timeline ref={timeline} targetId={targetId} inView={focused && !filter} />
+        </FilteredViews>
         <ComposerArea onSent={showSent} />
+        {hasSidebar && greeting && !filter && <View style={styles.belowGreeting} />}
       </AboveKeyboard>
       {hasPane && <RoomPane onFilter={setFilter} />}
     </View>
@@ -53,8 +49,7 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
+  belowGreeting: { flex: 0.4 },
   // As a window shrinks, the side panes go a frame late. A list with no width loses its place.
   talk: { flex: 1, minWidth: 240 },
-  unseen: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
 });

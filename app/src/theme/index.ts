@@ -1,4 +1,5 @@
 export * from './metrics';
 export * from './palette';
 export * from './scheme';
+export * from './textScale';
 export * from './type';

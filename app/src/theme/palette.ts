@@ -1,3 +1,9 @@
+/** Translucent greys that suit the canvas, a panel and the inverted bubble, in both schemes. */
+export const ON_ANY_SURFACE = {
+  wash: 'rgba(140, 140, 140, 0.12)',
+  rule: 'rgba(140, 140, 140, 0.4)',
+};
+
 const dark = {
   canvas: '#242424',
   bar: '#242424',
@@ -15,8 +21,7 @@ const dark = {
   decisionEdge: '#8E9A7C',
   decision: '#A9B695',
   danger: '#F08E66',
-  /** Translucent, so that these three work on any surface. */
-  wash: 'rgba(140, 140, 140, 0.12)',
+  wash: ON_ANY_SURFACE.wash,
   glow: 'rgba(239, 160, 78, 0.18)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -2,6 +2,7 @@ import { Lexend_300Light } from '@expo-google-fonts/lexend/300Light';
 import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
 import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
 import { Platform, type TextStyle } from 'react-native';
+import { textSize } from './textScale';
 
 export const FONT_FILES = { Lexend_300Light, Lexend_400Regular, Lexend_600SemiBold };
 
@@ -21,24 +22,28 @@ export const FACES = {
   mono: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 } satisfies Record<string, TextStyle>;
 
+const size = (font: number, line: number): { fontSize: number; lineHeight: number } => ({
+  fontSize: textSize(font),
+  lineHeight: textSize(line),
+});
+
 export const TYPE = {
-  title: { ...FACES.strong, fontSize: 24, lineHeight: 32 },
-  heading: { ...FACES.strong, fontSize: 18, lineHeight: 24 },
-  strong: { ...FACES.strong, fontSize: 15, lineHeight: 22 },
-  label: { ...FACES.regular, fontSize: 16, lineHeight: 22 },
-  body: { ...FACES.light, fontSize: 16, lineHeight: 24 },
-  detail: { ...FACES.regular, fontSize: 14, lineHeight: 20 },
-  small: { ...FACES.regular, fontSize: 13, lineHeight: 18 },
-  tag: { ...FACES.strong, fontSize: 13, lineHeight: 18 },
-  caption: { ...FACES.regular, fontSize: 12, lineHeight: 16 },
+  title: { ...FACES.strong, ...size(24, 32) },
+  heading: { ...FACES.strong, ...size(18, 24) },
+  strong: { ...FACES.strong, ...size(15, 22) },
+  label: { ...FACES.regular, ...size(16, 22) },
+  body: { ...FACES.light, ...size(16, 24) },
+  detail: { ...FACES.regular, ...size(14, 20) },
+  small: { ...FACES.regular, ...size(13, 18) },
+  tag: { ...FACES.strong, ...size(13, 18) },
+  caption: { ...FACES.regular, ...size(12, 16) },
   overline: {
     ...FACES.regular,
-    fontSize: 12,
-    lineHeight: 16,
+    ...size(12, 16),
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-  code: { ...FACES.mono, fontSize: 13, lineHeight: 20 },
+  code: { ...FACES.mono, ...size(13, 20) },
 } satisfies Record<string, TextStyle>;
 
 export type TypeVariant = keyof typeof TYPE;

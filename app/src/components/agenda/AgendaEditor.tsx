@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button, Column, Field, Hint, IconButton, Row, Section, Text } from '@/components/controls';
 import { useTextProblem } from '@/hooks/useTextField';
 import { randomId } from '@/platform/randomId';
+import { scaled } from '@/theme';
 import { filledItems, readMinutes, type AgendaDraftItem } from '@/utils/agendaDraft';
 
 export const blankItem = (): AgendaDraftItem => ({ key: randomId(), title: '', minutes: '' });
@@ -55,8 +56,8 @@ function ItemFields({ titleRef, ...props }: RowProps): ReactNode {
           onPress={onRemove}
         />
       </Row>
-      <Row style={styles.fields}>
-        <Column fill>
+      <Row wrap style={styles.fields}>
+        <Column style={styles.topic}>
           <Field
             unlabelled
             label={t('roomForm.item', { number })}
@@ -150,6 +151,7 @@ const styles = StyleSheet.create({
   tools: { marginRight: -8 },
   number: { flex: 1 },
   fields: { alignItems: 'flex-start' },
-  minutes: { width: 104 },
+  topic: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(150) },
+  minutes: { width: scaled(104) },
   add: { alignSelf: 'flex-start', marginTop: 4, marginLeft: -10 },
 });

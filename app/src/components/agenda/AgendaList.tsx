@@ -23,22 +23,26 @@ function ItemLine({ item, currentIndex }: { item: AgendaItem; currentIndex: numb
     <>
       <Icon name={current ? 'play' : otherIcon} size={16} colour={current ? 'action' : 'quiet'} />
       <Column gap={0} fill>
-        <Text variant="detail" colour={current ? 'text' : 'quiet'}>
-          {item.title}
-        </Text>
+        <Row wrap style={styles.words}>
+          <Text variant="detail" colour={current ? 'text' : 'quiet'}>
+            {item.title}
+          </Text>
+          {current && countdown ? (
+            <Text variant="tag" colour={countdown.overtime ? 'danger' : 'action'}>
+              {countdown.text}
+            </Text>
+          ) : (
+            item.durationMin !== null && (
+              <Hint>{t('time.minutes', { minutes: item.durationMin })}</Hint>
+            )
+          )}
+        </Row>
         {count > 0 && (
           <Text variant="caption" colour="decision">
             {t('agenda.outcomes', { count })}
           </Text>
         )}
       </Column>
-      {current && countdown ? (
-        <Text variant="tag" colour={countdown.overtime ? 'danger' : 'action'}>
-          {countdown.text}
-        </Text>
-      ) : (
-        item.durationMin !== null && <Hint>{t('time.minutes', { minutes: item.durationMin })}</Hint>
-      )}
     </>
   );
 }
@@ -78,6 +82,7 @@ export function AgendaList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  words: { rowGap: 0, justifyContent: 'space-between' },
   item: {
     minHeight: SIZE.target,
     gap: 10,

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { ErrorText, Icon, Input, Row, Text, Touchable } from '@/components/controls';
+import { useLayout } from '@/hooks/useLayout';
 import { useMentionCompletion } from '@/hooks/useMentionCompletion';
 import { useIsLive, useRoomId } from '@/hooks/useRoom';
 import { useTextProblem } from '@/hooks/useTextField';
@@ -19,6 +20,7 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
   const styles = useStyles();
   const roomId = useRoomId();
   const live = useIsLive();
+  const { cramped } = useLayout();
   const text = useSync(({ drafts }) => drafts[roomId] ?? '');
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
@@ -72,7 +74,7 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
             multiline
             aria-label={t('composer.placeholder')}
             aria-disabled={!live}
-            placeholder={t('composer.placeholder')}
+            placeholder={cramped ? t('composer.shortPlaceholder') : t('composer.placeholder')}
             readOnly={!live}
             autoFocus={hasKeyboard()}
             value={text}
@@ -112,7 +114,7 @@ const useStyles = themedStyles(({ outline, quiet, line, panel, raised, inverse }
   box: { flex: 1, maxHeight: 188, overflow: 'hidden' },
   text: {
     ...TYPE.label,
-    lineHeight: 24,
+    lineHeight: TYPE.body.lineHeight,
     paddingLeft: 16,
     paddingRight: 4,
     paddingTop: 10,

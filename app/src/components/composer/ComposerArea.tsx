@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReadingColumn } from '@/components/room/ReadingColumn';
 import { useReadOnlyReason } from '@/hooks/useMarking';
@@ -18,10 +19,15 @@ export function ComposerArea({ onSent }: { onSent: () => void }): ReactNode {
   );
   const { bottom } = useSafeAreaInsets();
   return (
-    <ReadingColumn style={{ paddingHorizontal: 16, paddingBottom: bottom + 12 }}>
-      {discarded && <DiscardNotice discarded={discarded} />}
-      {readOnly ? <ReadOnlyNotice reason={readOnly} /> : <ActivityLine />}
+    <ReadingColumn style={[styles.area, { paddingBottom: bottom + 12 }]}>
+      {/* With large text the notices scroll, and the composer stays on screen. */}
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        {discarded && <DiscardNotice discarded={discarded} />}
+        {readOnly ? <ReadOnlyNotice reason={readOnly} /> : <ActivityLine />}
+      </ScrollView>
       <Composer onSent={onSent} />
     </ReadingColumn>
   );
 }
+
+const styles = StyleSheet.create({ area: { flexShrink: 1, paddingHorizontal: 16 } });

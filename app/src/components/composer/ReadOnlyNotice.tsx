@@ -5,7 +5,7 @@ import { Button, Row, Text } from '@/components/controls';
 import { useIsHost, useRoom } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { sync } from '@/stores/sync';
-import { SIZE } from '@/theme';
+import { SIZE, scaled } from '@/theme';
 
 /** Says why the composer is off, and offers the host the way back. */
 export function ReadOnlyNotice({ reason }: { reason: string }): ReactNode {
@@ -15,8 +15,8 @@ export function ReadOnlyNotice({ reason }: { reason: string }): ReactNode {
   const task = useTask();
   const move = status === 'paused' ? 'resume' : 'reopen';
   return (
-    <Row style={styles.notice}>
-      <Text variant="small" colour={task.error ? 'danger' : 'quiet'}>
+    <Row wrap style={styles.notice}>
+      <Text variant="small" colour={task.error ? 'danger' : 'quiet'} style={styles.reason}>
         {task.error ?? reason}
       </Text>
       {isHost && (
@@ -33,5 +33,12 @@ export function ReadOnlyNotice({ reason }: { reason: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: SIZE.target, justifyContent: 'space-between', paddingLeft: 18 },
+  notice: {
+    minHeight: SIZE.target,
+    rowGap: 0,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: 18,
+  },
+  reason: { flexGrow: 1, flexBasis: scaled(160) },
 });

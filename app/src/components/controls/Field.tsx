@@ -66,6 +66,7 @@ const useStyles = themedStyles(({ text, outline, danger }) => ({
     borderWidth: 1,
     borderColor: outline,
     borderRadius: RADIUS.control,
+    outlineOffset: -1,
   },
   invalid: { borderColor: danger },
   inset: { paddingRight: SIZE.control },

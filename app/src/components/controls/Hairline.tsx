@@ -10,7 +10,7 @@ export function Hairline({ label, accent }: { label: string; accent?: boolean })
   return (
     <Row gap={12} style={styles.row}>
       {rule}
-      <Text variant="caption" colour={accent ? 'action' : 'quiet'} centred>
+      <Text variant="caption" colour={accent ? 'action' : 'quiet'} centred numberOfLines={2}>
         {label}
       </Text>
       {rule}

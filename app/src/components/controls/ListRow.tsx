@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { themedStyles } from '@/theme';
+import { scaled, themedStyles } from '@/theme';
 import { ErrorText } from './ErrorText';
 import { Column, Row } from './layout';
 import { Section } from './Section';
@@ -43,6 +43,6 @@ export function NameList({ title, names }: { title: string; names: string[] }): 
 
 const useStyles = themedStyles(({ line }) => ({
   row: { paddingVertical: 8, borderBottomWidth: 1, borderColor: line },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(180) },
   buttons: { marginLeft: 'auto', marginRight: -10 },
 }));

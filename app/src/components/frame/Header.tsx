@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row } from '@/components/controls';
-import { useLayout } from '@/hooks/useLayout';
 import { SIZE, themedStyles } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -16,7 +15,6 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { hasSidebar } = useLayout();
   return (
     <>
       <Row gap={0} style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
@@ -25,8 +23,7 @@ export function Header({
           {children}
         </Row>
       </Row>
-      {/* The sidebar has its own. */}
-      {!hasSidebar && <OfflineBanner />}
+      <OfflineBanner />
     </>
   );
 }

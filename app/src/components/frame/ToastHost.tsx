@@ -24,7 +24,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   }, [toast, text]);
 
   return (
-    <SlideIn testID="toast" style={[styles.bar, offer && styles.withOffer]}>
+    <SlideIn testID="toast" style={[styles.bar, offer ? styles.withOffer : styles.passive]}>
       <Text variant="detail" colour={task.error ? 'danger' : 'text'} style={styles.text}>
         {text}
       </Text>
@@ -41,14 +41,15 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   );
 }
 
-/** Under the header and the filters, where neither the keyboard nor the newest message is. */
-export function ToastHost(): ReactNode {
+/** In a room it keeps clear of the composer and the newest message; elsewhere, of the page's top. */
+export function ToastHost({ overRoom }: { overRoom: boolean }): ReactNode {
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
-  const top = useSafeAreaInsets().top + SIZE.header + SIZE.control + 8;
+  const { top, bottom } = useSafeAreaInsets();
+  const place = overRoom ? { top: top + SIZE.header + SIZE.control + 8 } : { bottom: bottom + 16 };
   if (!toast) return null;
   return (
-    <View style={[styles.lane, { top }]}>
+    <View style={[styles.lane, place]}>
       <ToastBar key={toast.text} toast={toast} />
     </View>
   );
@@ -74,6 +75,7 @@ const useStyles = themedStyles(({ raised, outline }) => ({
     backgroundColor: raised,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
   },
+  passive: { pointerEvents: 'none' },
   withOffer: { paddingRight: 6 },
   text: { paddingVertical: 10 },
 }));

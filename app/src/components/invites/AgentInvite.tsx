@@ -89,6 +89,7 @@ export function AgentInvite(): ReactNode {
   const { check, ...name } = useTextField('agentName');
   const [made, setMade] = useState<AgentInvitation | null>(null);
   const agent = useParticipant(made?.participant.id ?? null) ?? made?.participant;
+  const [again, setAgain] = useState(false);
   const task = useTask();
 
   const create = (): void => {
@@ -107,7 +108,10 @@ export function AgentInvite(): ReactNode {
           variant="plain"
           colour="quiet"
           label={t('invites.anotherAgent')}
-          onPress={() => setMade(null)}
+          onPress={() => {
+            setMade(null);
+            setAgain(true);
+          }}
         />
       </Panel>
     );
@@ -117,6 +121,7 @@ export function AgentInvite(): ReactNode {
       <Hint>{t('invites.agentHint')}</Hint>
       <Field
         label={t('invites.agentName')}
+        autoFocus={again}
         autoCorrect={false}
         enterKeyHint="done"
         onSubmitEditing={create}

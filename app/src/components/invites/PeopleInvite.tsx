@@ -18,6 +18,7 @@ import { useRoomId } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { shareLink } from '@/platform/share';
 import { api } from '@/stores/session';
+import { textSize } from '@/theme';
 
 function Invitation({ invite, code, link }: HumanInvitation): ReactNode {
   const { t } = useTranslation();
@@ -106,4 +107,4 @@ export function PeopleInvite({ openInvites, onCreated }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ code: { fontSize: 22 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ code: { fontSize: textSize(22) }, button: { flexGrow: 1 } });

@@ -35,7 +35,7 @@ export function Mentions({ text }: { text: string }): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ accent, onAccent }) => ({
+const useStyles = themedStyles(({ glow }) => ({
   other: FACES.regular,
-  me: { ...FACES.regular, borderRadius: 4, color: onAccent, backgroundColor: accent },
+  me: { ...FACES.strong, borderRadius: 4, paddingHorizontal: 2, backgroundColor: glow },
 }));

@@ -1,11 +1,18 @@
 import type { ASTNode } from '@ronradtke/react-native-markdown-display';
 import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SidewaysContent } from '@/components/message/SidewaysContent';
+import { scaled } from '@/theme';
 
-const LETTER_WIDTH = 10;
-const NARROWEST = 56;
-const WIDEST = 200;
+const LETTER_WIDTH = scaled(10);
+const NARROWEST = scaled(56);
+// Columns grow into spare room, so this decides only how soon a table scrolls.
+const WIDEST = scaled(140);
+
+const ALIGNMENTS: Record<string, ViewStyle> = {
+  'text-align:center': { alignItems: 'center' },
+  'text-align:right': { alignItems: 'flex-end' },
+};
 
 const WidthsContext = createContext<number[]>([]);
 
@@ -47,7 +54,7 @@ export function Cell({ node, children }: Props): ReactNode {
   return (
     <View
       role={node.type === 'th' ? 'columnheader' : 'cell'}
-      style={[styles.cell, { width, flexGrow: width }]}
+      style={[styles.cell, ALIGNMENTS[node.attributes.style], { width, flexGrow: width }]}
     >
       {children}
     </View>

@@ -15,15 +15,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SidewaysContent } from '@/components/message/SidewaysContent';
-import { FACES, PALETTES, TYPE } from '@/theme';
+import { FACES, ON_ANY_SURFACE, TYPE } from '@/theme';
 import { Link } from './Link';
 import { Mentions } from './Mentions';
 import { Prose } from './Prose';
 import { Cell, Table } from './Table';
 
-// Greys that suit the canvas, a panel and the inverted bubble, in both schemes.
-const WASH = PALETTES.dark.wash;
-const RULE = 'rgba(140, 140, 140, 0.4)';
+const { wash: WASH, rule: RULE } = ON_ANY_SURFACE;
 
 const styles = StyleSheet.create({
   blocks: { gap: 8 },
@@ -36,7 +34,7 @@ const styles = StyleSheet.create({
   strong: FACES.strong,
   em: FACES.italic,
   struck: { textDecorationLine: 'line-through' },
-  codeSpan: { ...FACES.mono, fontSize: 14, backgroundColor: WASH },
+  codeSpan: { ...FACES.mono, fontSize: TYPE.detail.fontSize, backgroundColor: WASH },
   codeBlock: { flexGrow: 0, borderRadius: 4, backgroundColor: WASH },
   code: { flexShrink: 0, maxWidth: undefined, padding: 12 },
   tableRow: { flexDirection: 'row', borderBottomWidth: 1, borderColor: RULE },

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Text } from '@/components/controls';
 import { KindBadge } from '@/components/participants/KindBadge';
 import { useDates } from '@/hooks/useDates';
+import { useLayout } from '@/hooks/useLayout';
 import { useParticipant, useRoom } from '@/hooks/useRoom';
 
 interface Props {
@@ -26,6 +27,7 @@ export function Byline({ message, note, dated, onMenu }: Props): ReactNode {
   return (
     <Row
       accessible
+      wrap={useLayout().cramped}
       accessibilityActions={onMenu && [{ name: 'activate', label: t('message.menu') }]}
       onAccessibilityAction={() => onMenu?.()}
       onAccessibilityTap={() => onMenu?.()}
@@ -42,4 +44,4 @@ export function Byline({ message, note, dated, onMenu }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexShrink: 1 }, time: { flexShrink: 0 } });
+const styles = StyleSheet.create({ line: { flexShrink: 1, rowGap: 0 }, time: { flexShrink: 0 } });

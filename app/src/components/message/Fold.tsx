@@ -2,7 +2,7 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls';
-import { SIZE, type Colour } from '@/theme';
+import { ON_ANY_SURFACE, SIZE, type Colour } from '@/theme';
 
 const FOLDED_HEIGHT = 336;
 
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     maxHeight: FOLDED_HEIGHT + SIZE.target,
     overflow: Platform.select({ web: 'hidden', default: 'scroll' }),
   },
-  folded: { maxHeight: FOLDED_HEIGHT },
+  folded: { maxHeight: FOLDED_HEIGHT, borderBottomWidth: 1, borderColor: ON_ANY_SURFACE.rule },
   button: { alignSelf: 'flex-start', marginLeft: -10 },
 });

@@ -115,12 +115,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
             label={t('message.report')}
             onPress={() => openSheet(<ReportSheet message={message} />)}
           />
-          <MenuItem
-            icon="ban-outline"
-            colour="danger"
-            label={t('message.block')}
-            onPress={finish(block)}
-          />
+          <MenuItem icon="ban-outline" label={t('message.block')} onPress={finish(block)} />
         </>
       )}
     </Menu>

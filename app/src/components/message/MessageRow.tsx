@@ -97,7 +97,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   );
 });
 
-const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse }) => ({
+const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse, quiet }) => ({
   row: { gap: 2, paddingHorizontal: 10, paddingVertical: 8, borderRadius: RADIUS.control },
   panel: {
     marginVertical: 4,
@@ -120,6 +120,6 @@ const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse }) 
     borderBottomRightRadius: 6,
     backgroundColor: inverse,
   },
-  pending: { opacity: 0.65 },
+  pending: { backgroundColor: quiet },
   withheld: { fontStyle: 'italic' },
 }));

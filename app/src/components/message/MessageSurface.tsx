@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { Point } from '@/stores/sheet';
+import { useMenuHint } from './useMenuHint';
 
 export interface MessageSurfaceProps {
   onMenu?: (at?: Point) => void;
@@ -26,11 +27,10 @@ export const MessageTouchContext = createContext<PressableProps>({});
 /** What a message answers to: on a phone, a long-press. */
 export function MessageSurface(props: MessageSurfaceProps): ReactNode {
   const { onMenu, onPress, style, children } = props;
-  const touch: PressableProps = {
-    // Messages cover the list and take its taps, and an iPhone has no key that hides the keyboard.
-    onPress: onPress ?? Keyboard.dismiss,
-    onLongPress: () => onMenu?.(),
-  };
+  const hintAtMenu = useMenuHint();
+  // Messages cover the list and take its taps, and an iPhone has no key that hides the keyboard.
+  const idleTap = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : hintAtMenu());
+  const touch: PressableProps = { onPress: onPress ?? idleTap, onLongPress: () => onMenu?.() };
   return (
     <Pressable
       testID="message"

@@ -2,6 +2,7 @@ import type { FocusEvent, KeyboardEvent, MouseEvent, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { hasKeyboard } from '@/platform/keys';
 import type { MessageSurfaceProps } from './MessageSurface';
+import { useMenuHint } from './useMenuHint';
 
 const isSelecting = (): boolean => getSelection()?.isCollapsed === false;
 
@@ -18,6 +19,7 @@ function swallowLift(): void {
 /** On the web a message also answers to right-click, the keyboard and hovering. */
 export function MessageSurface(props: MessageSurfaceProps): ReactNode {
   const { onMenu, onPress, onAttention, style, children } = props;
+  const hintAtMenu = useMenuHint();
 
   const webHandlers: object = {
     onContextMenu(event: MouseEvent) {
@@ -43,7 +45,7 @@ export function MessageSurface(props: MessageSurfaceProps): ReactNode {
     <Pressable
       role="article"
       testID="message"
-      onPress={({ target }) => isSelecting() || isOnLink(target) || onPress?.()}
+      onPress={({ target }) => isSelecting() || isOnLink(target) || (onPress ?? hintAtMenu)()}
       onLongPress={({ nativeEvent }) => {
         if (!onMenu || isSelecting()) return;
         if ('type' in nativeEvent && nativeEvent.type === 'touchstart') swallowLift();

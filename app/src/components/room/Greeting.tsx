@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AgendaList } from '@/components/agenda/AgendaList';
 import { Button, Column, Panel, Row, Text } from '@/components/controls';
 import { AGENT_ICON } from '@/components/participants/KindBadge';
+import { useLayout } from '@/hooks/useLayout';
 import { useIsHost, useRoomId } from '@/hooks/useRoom';
 import { SIZE } from '@/theme';
 
@@ -13,9 +14,13 @@ export function Greeting(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const roomId = useRoomId();
+  const { hasSidebar } = useLayout();
   const openInvites = (): void => navigation.navigate('Invites', { roomId });
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, hasSidebar && styles.overComposer]}
+    >
       <Column>
         <Text role="heading" aria-level={2} variant="title" centred>
           {t('room.greeting')}
@@ -58,6 +63,7 @@ const styles = StyleSheet.create({
     gap: 20,
     padding: 20,
   },
+  overComposer: { justifyContent: 'flex-end' },
   agenda: { paddingVertical: 8 },
   button: { flexGrow: 1 },
 });

@@ -13,18 +13,19 @@ import { RoomMenu } from './RoomMenu';
 import { useRoomSheet } from './RoomScope';
 import { StatusBadge } from './StatusBadge';
 
-/** Only the item's title gives way when the line is short. */
+/** When the line is short the item's title gives way, and then the countdown goes. */
 function AgendaLine({ number, total }: { number: number; total: number }): ReactNode {
   const { t } = useTranslation();
+  const { cramped } = useLayout();
   const countdown = useCountdown();
   const small = { variant: 'small', colour: 'quiet' } as const;
   return (
-    <Row gap={0}>
+    <Row gap={0} style={styles.words}>
       <Text
         {...small}
         numberOfLines={1}
       >{`${t('agenda.place', { number, total })} · ${useCurrentItem()?.title ?? ''}`}</Text>
-      {countdown && (
+      {countdown && !cramped && (
         <Text
           {...small}
           colour={countdown.overtime ? 'danger' : 'quiet'}
@@ -41,7 +42,7 @@ export function RoomHeader({ onBack }: { onBack?: () => void }): ReactNode {
   const status = useRoom(({ room }) => room.status);
   const number = useRoom(({ room }) => room.currentAgendaIndex + 1);
   const total = useRoom(({ agenda }) => agenda.length);
-  const { hasSidebar } = useLayout();
+  const { cramped, hasSidebar } = useLayout();
   const canGoOn = useCanMoveAgenda() && number < total;
   const moveAgenda = useMoveAgenda();
   const openSheet = useRoomSheet();
@@ -61,9 +62,12 @@ export function RoomHeader({ onBack }: { onBack?: () => void }): ReactNode {
                 <Text role="heading" aria-level={1} variant="heading" numberOfLines={1}>
                   {title}
                 </Text>
-                <StatusBadge status={status} />
+                {!cramped && <StatusBadge status={status} />}
               </Row>
-              <AgendaLine number={number} total={total} />
+              <Row gap={6}>
+                {cramped && <StatusBadge status={status} />}
+                <AgendaLine number={number} total={total} />
+              </Row>
             </Column>
           </Touchable>
         </Row>
@@ -73,10 +77,16 @@ export function RoomHeader({ onBack }: { onBack?: () => void }): ReactNode {
             onPress={() => task.run(() => moveAgenda(number))}
             style={styles.next}
           >
-            <Text variant="detail" colour="action">
-              {hasSidebar ? t('agenda.nextItem') : t('agenda.next')}
-            </Text>
-            <Icon name="chevron-forward" size={14} colour="action" />
+            {cramped ? (
+              <Icon name="play-skip-forward-outline" colour="action" />
+            ) : (
+              <>
+                <Text variant="detail" colour="action">
+                  {hasSidebar ? t('agenda.nextItem') : t('agenda.next')}
+                </Text>
+                <Icon name="chevron-forward" size={14} colour="action" />
+              </>
+            )}
           </Touchable>
         )}
         <IconButton
@@ -98,6 +108,6 @@ const styles = StyleSheet.create({
   heading: { flexShrink: 1, paddingHorizontal: 4, paddingVertical: 4 },
   words: { flexShrink: 1 },
   whole: { flexShrink: 0 },
-  next: { gap: 2, paddingLeft: 8, paddingRight: 4 },
+  next: { justifyContent: 'center', gap: 2, paddingLeft: 8, paddingRight: 4 },
   error: { alignItems: 'flex-end', paddingHorizontal: 16, paddingTop: 8 },
 });

@@ -47,9 +47,9 @@ function Outcomes({ filter, onFilter }: Props & { filter: OutcomeFilter }): Reac
 function Attendee({ participant }: { participant: Participant }): ReactNode {
   const styles = useStyles();
   return (
-    <Row style={styles.attendee}>
+    <Row wrap style={styles.attendee}>
       <ParticipantName participant={participant} variant="detail" />
-      <Row>
+      <Row style={styles.presence}>
         <Hint>{usePresenceText(participant)}</Hint>
       </Row>
     </Row>
@@ -97,5 +97,6 @@ const useStyles = themedStyles(({ line }) => ({
     outlineOffset: -2,
   },
   content: { gap: 24, padding: 20 },
-  attendee: { minHeight: 32, justifyContent: 'space-between' },
+  attendee: { rowGap: 0, paddingVertical: 6 },
+  presence: { marginLeft: 'auto' },
 }));

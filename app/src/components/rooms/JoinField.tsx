@@ -1,6 +1,7 @@
+import { INVITE_CODE_LENGTH, cleanInviteCode } from '@meeting/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, IconButton } from '@/components/controls';
+import { Field, Hint, IconButton } from '@/components/controls';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useTask } from '@/hooks/useTask';
 import { sync } from '@/stores/sync';
@@ -11,6 +12,7 @@ export function JoinField(): ReactNode {
   const [code, setCode] = useState('');
   const task = useTask();
   const blank = code.trim() === '';
+  const { length } = cleanInviteCode(code);
 
   const join = (): void => {
     if (blank) return;
@@ -21,30 +23,35 @@ export function JoinField(): ReactNode {
   };
 
   return (
-    <Field
-      unlabelled
-      label={t('join.field')}
-      placeholder={t('join.field')}
-      autoCapitalize="characters"
-      autoComplete="off"
-      autoCorrect={false}
-      enterKeyHint="go"
-      value={code}
-      onChangeText={(typed) => {
-        setCode(typed);
-        task.clearError();
-      }}
-      onSubmitEditing={join}
-      error={task.error}
-      accessory={
-        <IconButton
-          icon="arrow-forward"
-          size={20}
-          label={t('join.action')}
-          disabled={blank}
-          onPress={join}
-        />
-      }
-    />
+    <>
+      <Field
+        unlabelled
+        label={t('join.field')}
+        placeholder={t('join.field')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        value={code}
+        onChangeText={(typed) => {
+          setCode(typed);
+          task.clearError();
+        }}
+        onSubmitEditing={join}
+        error={task.error}
+        accessory={
+          <IconButton
+            icon="arrow-forward"
+            size={20}
+            label={t('join.action')}
+            disabled={blank}
+            onPress={join}
+          />
+        }
+      />
+      {task.error && length !== INVITE_CODE_LENGTH && (
+        <Hint>{t('join.miscount', { wanted: INVITE_CODE_LENGTH, length })}</Hint>
+      )}
+    </>
   );
 }

@@ -15,6 +15,7 @@ import {
 } from '@/components/controls';
 import { OfflineBanner } from '@/components/frame/OfflineBanner';
 import { useGoTo } from '@/hooks/useGoTo';
+import { useLayout } from '@/hooks/useLayout';
 import { useIsOffline } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { AboveKeyboard } from '@/platform/keyboard';
@@ -56,6 +57,7 @@ function NoRooms({ loaded }: { loaded: boolean }): ReactNode {
 export function RoomsList({ openRoomId }: { openRoomId?: string }): ReactNode {
   const { t } = useTranslation();
   const goTo = useGoTo();
+  const { hasSidebar } = useLayout();
   const summaries = useSync((state) => state.summaries);
   return (
     <AboveKeyboard style={styles.fill}>
@@ -71,7 +73,7 @@ export function RoomsList({ openRoomId }: { openRoomId?: string }): ReactNode {
             onPress={() => goTo.screen('NewRoom')}
           />
         </Row>
-        <OfflineBanner />
+        {!hasSidebar && <OfflineBanner />}
         <FlatList
           data={summaries}
           renderItem={({ item }) => <RoomEntry summary={item} open={item.id === openRoomId} />}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, ErrorText, Row } from '@/components/controls';
 import { useTask } from '@/hooks/useTask';
 import { closeSheet } from '@/stores/sheet';
+import { scaled } from '@/theme';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -42,4 +43,4 @@ export function Confirm(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: scaled(120) } });

@@ -51,5 +51,5 @@ export function Sheet({ title, body, quote, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   sheet: { padding: 20 },
   top: { justifyContent: 'space-between', alignItems: 'flex-start' },
-  close: { margin: -10, marginLeft: 0 },
+  close: { margin: -10, marginLeft: 0, outlineOffset: -8 },
 });

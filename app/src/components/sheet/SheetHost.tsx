@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
-import {
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  type ViewStyle,
-} from 'react-native';
+import { Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SlideIn } from '@/components/frame/SlideIn';
 import { useLayout } from '@/hooks/useLayout';
 import { AboveKeyboard, SheetScrollView } from '@/platform/keyboard';
 import { closeSheet, useSheet, type OpenSheet, type Point } from '@/stores/sheet';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
+import { Backdrop } from './Backdrop';
 import { SHEET_TITLE_ID } from './Sheet';
 
 const MARGIN = 8;
@@ -46,8 +40,7 @@ function SheetFrame({ content, at }: OpenSheet): ReactNode {
       >
         <SheetScrollView keyboardShouldPersistTaps="handled">{content}</SheetScrollView>
       </SlideIn>
-      {/* Last, so that the focus starts in the sheet. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.backdrop} />
+      <Backdrop onPress={closeSheet} />
     </AboveKeyboard>
   );
 }
@@ -76,7 +69,6 @@ const useStyles = themedStyles(({ scrim, canvas, line }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   scrim: { backgroundColor: scrim },
-  backdrop: { ...StyleSheet.absoluteFill, cursor: 'auto' },
   surface: { zIndex: 1, flexShrink: 1, overflow: 'hidden', backgroundColor: canvas },
   bottom: { borderTopLeftRadius: RADIUS.bubble, borderTopRightRadius: RADIUS.bubble },
   dialog: {

@@ -1,0 +1,2 @@
+/** A phone moves its screen reader's focus by itself. */
+export function recoverFocus(): void {}
