@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Notice } from '@/components/controls';
 import { useTask } from '@/hooks/useTask';
+import { useSystemBack } from '@/platform/useSystemBack';
 import { requestCode, signIn } from '@/stores/session';
 import { SignInStep } from './SignInStep';
 
@@ -17,6 +18,7 @@ export function CodeStep({ email, delivery, onBack }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [note, setNote] = useState<'short' | 'resent' | null>(null);
   const task = useTask();
+  useSystemBack(onBack);
 
   const submit = (): void => {
     const code = cleanSignInCode(typed);
