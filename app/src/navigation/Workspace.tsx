@@ -48,11 +48,12 @@ export default function Workspace({ user }: { user: User }): ReactNode {
   const title = useTabTitle();
   const notify = useNotificationsOn();
   const roomCount = useSync(({ summaries }) => summaries?.length);
+  const departures = useSync((state) => state.departures);
 
   useEffect(() => startSync(user), [user]);
   useEffect(startClock, []);
   // A shared transcript must outlive neither its room nor the session.
-  useEffect(() => forgetExport, [roomCount]);
+  useEffect(() => forgetExport, [roomCount, departures]);
   // Push tokens change, belong to a session, and outlive a permission that was taken back.
   useEffect(() => {
     if (notify) void quietly(turnNotificationsOn(user.id));
