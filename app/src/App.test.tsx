@@ -1,28 +1,23 @@
 import AndroidDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { must } from '../../server/testing/client';
 import { agentOn } from '../../server/testing/meeting';
+import { launchApp, launchInto, seeRoom } from '../testing/phone/app';
+import { memberOfRoom, serverForFile, signUp } from '../testing/phone/server';
+import { onAndroid, system } from '../testing/phone/system';
 import {
   eventually,
   fill,
   find,
   goBack,
-  launchApp,
   longPress,
-  memberOfRoom,
-  onAndroid,
-  openRoom,
   see,
   seeNo,
-  seeRoom,
-  serverForFile,
-  signUp,
+  shareExport,
   tap,
   touchable,
-} from '../testing/phone';
+} from '../testing/phone/user';
 
 const server = serverForFile();
 
@@ -84,11 +79,7 @@ test('a host holds a meeting, from sign-in to sharing its export', async () => {
   await goBack();
   await find('tab', 'Decisions 1', { selected: true });
 
-  await tap('Room menu');
-  await tap('Export');
-  await tap('Share / Save');
-  await eventually(() => expect(shareAsync).toHaveBeenCalled());
-  const shared = new File(shareAsync.mock.calls[0][0]);
+  const shared = await shareExport();
   expect(shared.name).toMatch(/^Launch review-\d{4}-\d\d-\d\d\.md$/);
   const [, decisions, actions] = (await shared.text()).split(/^## (?:Decisions|Action items)$/m);
   expect(decisions).toContain('We ship on Friday');
@@ -126,8 +117,7 @@ test('every kind of Markdown is drawn natively, and all of it answers a long-pre
   const room = await memberOfRoom(server);
   must(await (await room.addAgent()).post(EVERY_KIND), 201);
   Linking.openURL.mockResolvedValue(true);
-  launchApp();
-  await openRoom(room.title);
+  await launchInto(room);
 
   for (const text of ['Plan', 'slanted', 'struck', 'inline', '@Host', 'nested', '3.', 'Cell']) {
     await see(text);
@@ -144,8 +134,7 @@ test('every kind of Markdown is drawn natively, and all of it answers a long-pre
 test('Back closes a sheet, asks before typed text is lost, and leaves a screen', async () => {
   const room = await memberOfRoom(server);
   await room.say(room.host, 'Welcome');
-  launchApp();
-  await openRoom(room.title);
+  await launchInto(room);
   await longPress('Welcome');
   await tap('Report');
   await see('Report message');
@@ -164,15 +153,32 @@ test('Back closes a sheet, asks before typed text is lost, and leaves a screen',
   await find('heading', 'Rooms');
 });
 
+test('sign-in steps back to the address, and only from there does Back close the app', async () => {
+  const leave = async (label: string) => (onAndroid ? goBack() : tap(label));
+  launchApp();
+  await fill('Server address', server.url);
+  await fill('E-mail address', 'mistyped@example.test');
+  await tap('Send code');
+  await find('button', 'Send a new code');
+  await leave('Use another address');
+  await find('button', 'Send code');
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('mistyped@example.test');
+
+  system.openLink('meetings://sign-in#token');
+  await find('heading', 'Finish signing in');
+  await leave('Sign in with a code');
+  await find('button', 'Send code');
+  if (onAndroid) await eventually(() => expect(system.pressAndroidBack()).toBe(true));
+});
+
 test('a phone set to Chinese counts and dates in Chinese', async () => {
   const room = await memberOfRoom(server, '周会');
   const { id } = await room.say(room.host, '**重要：**周五发布');
   const action = { type: 'action', assigneeParticipantId: room.host.id, dueDate: '2099-03-06' };
   must(await room.mark(room.host, id, action), 200);
-  launchApp({ language: 'zh' });
-  await openRoom('周会');
+  await launchInto(room, { language: 'zh' });
   await see('重要：');
   await see(/2099年3月6日/);
   fireEvent.press(screen.getByTestId('room-heading'));
-  await see(/1 项成果/);
+  await see(/1 项结论/);
 });

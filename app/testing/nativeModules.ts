@@ -29,6 +29,10 @@ Object.assign(require('react-native').Platform.constants.reactNativeVersion, {
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network/build/Network.types'),
+  addNetworkStateListener: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('expo-notifications', () => ({

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { system } from '../../testing/phone/system';
 import { defaultServerUrl } from './defaultServerUrl';
 import { device } from './device';
 
@@ -11,11 +11,21 @@ test('in development, the server is on the computer that serves the bundle', () 
   expect(defaultServerUrl()).toBe('http://192.168.1.20:3000');
 });
 
-test('a system sheet over the app does not count as leaving it', () => {
-  const listen = jest.spyOn(AppState, 'addEventListener');
+function hearSignals() {
   const signals = [];
+  system.reset({});
   device.onSignal((signal) => signals.push(signal));
-  const [, onChange] = listen.mock.calls.at(-1);
-  ['inactive', 'background', 'active'].forEach(onChange);
+  return signals;
+}
+
+test('a system sheet over the app does not count as leaving it', () => {
+  const signals = hearSignals();
+  ['inactive', 'background', 'active'].forEach(system.moveApp);
   expect(signals).toEqual(['background', 'foreground']);
+});
+
+test('only a change of network is a signal', () => {
+  const signals = hearSignals();
+  ['WIFI', 'WIFI', 'CELLULAR', 'NONE', 'NONE', 'WIFI'].forEach(system.changeNetwork);
+  expect(signals).toEqual(['online', 'online', 'offline', 'online']);
 });

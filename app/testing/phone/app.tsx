@@ -6,19 +6,9 @@ import { App } from '@/App';
 import '@/navigation/Workspace';
 import { useLinks } from '@/stores/links';
 import { usePreferences } from '@/stores/preferences';
-import { setServerUrl, signIn, signOut } from '@/stores/session';
-import { meeting } from '../../../server/testing/meeting';
-import { startServerProcess, type ServerProcess } from '../../../server/testing/process';
+import { signOut } from '@/stores/session';
 import { system, type SystemOptions } from './system';
-import { fill, find, tap } from './user';
-
-/** A real server for one test file. Its members are there once the first test starts. */
-export function serverForFile(env: () => Record<string, string> = () => ({})) {
-  const server = {} as ServerProcess;
-  beforeAll(async () => Object.assign(server, await startServerProcess({ env: env() })));
-  afterAll(() => server.dispose());
-  return server;
-}
+import { find, tap } from './user';
 
 // SWR never clears this timer, which would keep Jest's worker alive after the last test.
 SWRConfig.defaultValue.loadingTimeout = 0;
@@ -37,34 +27,11 @@ export function launchApp(options: SystemOptions = {}) {
   running = render(<App />);
 }
 
-/** The code that the server prints for an address once `ask` has run. */
-const codeFor = async (server: ServerProcess, email: string, ask: () => Promise<unknown>) =>
-  (await server.signInMail(email, ask)).code;
-
-/** A first sign-in, through the screens. */
-export async function signUp(server: ServerProcess, email: string, name: string) {
-  await fill('E-mail address', email);
-  await fill('Code', await codeFor(server, email, () => tap('Send code')));
-  await tap('Sign in');
-  await fill('Display name', name);
-  await tap('Continue');
-}
-
-/** A room on the server, whose member is signed in on this phone. */
-export async function memberOfRoom(server: ServerProcess, title?: string) {
-  const room = await meeting(server, 1, title);
-  const { email } = room.members[0];
-  const code = await codeFor(server, email, () =>
-    server.call('POST', '/auth/code', { body: { email } }),
-  );
-  setServerUrl(server.url);
-  await signIn({ email, code });
-  return room;
-}
-
 export const seeRoom = (title: string) => find('heading', title);
 
-export async function openRoom(title: string) {
+/** Starts the app, and opens a room from the list. */
+export async function launchInto({ title }: { title: string }, options?: SystemOptions) {
+  launchApp(options);
   await tap(new RegExp(`^${title}`), 'link');
   await seeRoom(title);
 }

@@ -1,7 +1,15 @@
 import { act } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
-import { AppState, DeviceEventEmitter, Dimensions, Linking, Platform } from 'react-native';
+import {
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Dimensions,
+  Linking,
+  Platform,
+} from 'react-native';
 
 export const PUSH_TOKEN = 'device-token';
 
@@ -12,7 +20,12 @@ export interface SystemOptions {
   notifiedRoomId?: string;
 }
 
-const listeners = { appState: new Set(), link: new Set(), notification: new Set() };
+const listeners = {
+  appState: new Set(),
+  link: new Set(),
+  network: new Set(),
+  notification: new Set(),
+};
 
 function subscribe(to, listener) {
   to.add(listener);
@@ -35,6 +48,7 @@ export const system = {
     AppState.addEventListener.mockImplementation((_, hear) => subscribe(listeners.appState, hear));
     Linking.getInitialURL.mockResolvedValue(link ?? null);
     Linking.addEventListener.mockImplementation((_, hear) => subscribe(listeners.link, hear));
+    addNetworkStateListener.mockImplementation((hear) => subscribe(listeners.network, hear));
 
     let lastResponse = notifiedRoomId ? responseFor(notifiedRoomId) : null;
     Notifications.getLastNotificationResponse.mockImplementation(() => lastResponse);
@@ -49,16 +63,23 @@ export const system = {
   answerPermission: (granted: boolean) =>
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted }),
 
-  moveApp(state: 'active' | 'background') {
+  moveApp(state: 'active' | 'inactive' | 'background') {
     AppState.currentState = state;
     tell(listeners.appState, state);
   },
+
+  changeNetwork: (type: 'WIFI' | 'CELLULAR' | 'NONE') => tell(listeners.network, { type }),
 
   openLink: (url: string) => tell(listeners.link, { url }),
 
   tapNotification: (roomId: string) => tell(listeners.notification, responseFor(roomId)),
 
-  pressAndroidBack: () => act(() => DeviceEventEmitter.emit('hardwareBackPress')),
+  /** True if nothing took the press, so that Android closed the app. */
+  pressAndroidBack() {
+    const exit = jest.spyOn(BackHandler, 'exitApp').mockReset();
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    return exit.mock.calls.length > 0;
+  },
 };
 
 export const onAndroid = Platform.OS === 'android';

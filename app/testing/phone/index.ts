@@ -1,3 +1,0 @@
-export * from './app';
-export * from './system';
-export * from './user';
