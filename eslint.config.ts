@@ -27,6 +27,12 @@ const layerZones = APP_LAYERS.slice(1).map((target, row) => ({
   message: 'Imports run screens -> components -> hooks -> stores -> sync -> api -> the rest.',
 }));
 
+const testingZone = {
+  target: ['app/src', 'server/src'],
+  from: ['app/testing', 'server/testing', 'e2e'],
+  message: 'Stand-ins stay out of the product.',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'data/', 'app/{ios,android}/']),
   globalIgnores(['test-results/', 'playwright-report/']),
@@ -68,9 +74,10 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: [...zones, ...layerZones] },
+        { basePath: import.meta.dirname, zones: [...zones, ...layerZones, testingZone] },
       ],
     },
   },
