@@ -20,8 +20,10 @@ async function eraseMessages(change: RoomChange, authorId: string): Promise<void
     .where('kind', '=', 'text')
     .where('id', 'not in', marked);
 
-  // A report's note may quote the message.
-  await db.deleteFrom('reports').where('messageId', 'in', erasable).execute();
+  // A report's note or a cleared outcome's summary may quote the message.
+  for (const table of ['reports', 'clearedOutcomes'] as const) {
+    await db.deleteFrom(table).where('messageId', 'in', erasable).execute();
+  }
   const latest = await erasable
     .select('seq')
     .orderBy('seq', 'desc')

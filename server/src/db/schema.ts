@@ -163,6 +163,8 @@ export interface Tables {
   agentCredentials: AgentCredentialRow;
   messages: MessageRow;
   outcomes: OutcomeRow;
+  /** Each message's last cleared outcome, for Undo. */
+  clearedOutcomes: OutcomeRow;
   reports: ReportRow;
   blocks: BlockRow;
   pushTokens: PushTokenRow;

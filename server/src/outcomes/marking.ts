@@ -1,5 +1,5 @@
 import type { Message, OutcomeInput } from '@meeting/core';
-import { flag, type OutcomeRow } from '../db/schema';
+import { flag, type Db, type OutcomeRow } from '../db/schema';
 import { ApiError } from '../http/errors';
 import { requireMessage, toMessage, type StoredMessage } from '../messages/queries';
 import type { Member } from '../participants/roster';
@@ -32,19 +32,36 @@ function changeOutcome(
   });
 }
 
+async function requireSpaceForOutcome({ db, room }: RoomChange): Promise<void> {
+  const { count } = await db
+    .selectFrom('outcomes')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('roomId', '=', room.id)
+    .executeTakeFirstOrThrow();
+  requireSpace('outcomes', Number(count));
+}
+
+type OutcomeTable = 'outcomes' | 'clearedOutcomes';
+
+async function put(db: Db, table: OutcomeTable, row: OutcomeRow): Promise<void> {
+  await db
+    .insertInto(table)
+    .values(row)
+    .onConflict((conflict) => conflict.column('messageId').doUpdateSet(row))
+    .execute();
+}
+
+const take = (db: Db, table: OutcomeTable, messageId: string): Promise<OutcomeRow | undefined> =>
+  db.deleteFrom(table).where('messageId', '=', messageId).returningAll().executeTakeFirst();
+
 export function mark(services: Services, target: Target, input: OutcomeInput): Promise<Message> {
   return changeOutcome(services, target, async (change, message, me) => {
     const { db, room, now } = change;
-    if (message.outcomeType === null) {
-      const { count } = await db
-        .selectFrom('outcomes')
-        .select((eb) => eb.fn.countAll().as('count'))
-        .where('roomId', '=', room.id)
-        .executeTakeFirstOrThrow();
-      requireSpace('outcomes', Number(count));
-    }
+    if (message.outcomeType === null) await requireSpaceForOutcome(change);
     const isAction = input.type === 'action';
-    const fields: Omit<OutcomeRow, 'messageId' | 'roomId'> = {
+    await put(db, 'outcomes', {
+      messageId: message.id,
+      roomId: room.id,
       type: input.type,
       assigneeParticipantId: isAction ? assigneeOf(change, message, input) : null,
       dueDate: isAction ? (input.dueDate ?? null) : null,
@@ -52,12 +69,7 @@ export function mark(services: Services, target: Target, input: OutcomeInput): P
       done: flag(isAction && message.done === 1),
       markedBy: me.id,
       markedAt: now,
-    };
-    await db
-      .insertInto('outcomes')
-      .values({ messageId: message.id, roomId: room.id, ...fields })
-      .onConflict((conflict) => conflict.column('messageId').doUpdateSet(fields))
-      .execute();
+    });
     return true;
   });
 }
@@ -84,7 +96,20 @@ export function tick(services: Services, target: Target, done: boolean): Promise
 
 export function clear(services: Services, target: Target): Promise<Message> {
   return changeOutcome(services, target, async ({ db }, message) => {
-    await db.deleteFrom('outcomes').where('messageId', '=', message.id).execute();
-    return message.outcomeType !== null;
+    const outcome = await take(db, 'outcomes', message.id);
+    if (outcome) await put(db, 'clearedOutcomes', outcome);
+    return outcome !== undefined;
+  });
+}
+
+/** Undoes `clear` exactly. A mark that someone has made since is left as it is. */
+export function restore(services: Services, target: Target): Promise<Message> {
+  return changeOutcome(services, target, async (change, message) => {
+    if (message.outcomeType !== null) return false;
+    await requireSpaceForOutcome(change);
+    const outcome = await take(change.db, 'clearedOutcomes', message.id);
+    if (!outcome) throw refuse('This message has no cleared outcome to restore.');
+    await put(change.db, 'outcomes', outcome);
+    return true;
   });
 }

@@ -4,7 +4,7 @@ import type { Session } from '../auth/sessions';
 import type { Routes } from '../http/routes';
 import { id, messageParams as params, text } from '../http/schemas';
 import { asMember } from '../rooms/access';
-import { clear, mark, tick, type Target } from './marking';
+import { clear, mark, restore, tick, type Target } from './marking';
 
 const OUTCOME = '/api/rooms/:roomId/messages/:messageId/outcome';
 
@@ -35,5 +35,9 @@ export const outcomeRoutes: Routes = async (app, { services }) => {
 
   app.delete(OUTCOME, { schema: { params } }, async (request) => ({
     message: await clear(services, targetOf(request)),
+  }));
+
+  app.post(`${OUTCOME}/restore`, { schema: { params } }, async (request) => ({
+    message: await restore(services, targetOf(request)),
   }));
 };

@@ -65,6 +65,7 @@ test.each(['pause', 'end'] as const)(
       ['PUT', outcome, { type: 'decision' }],
       ['PATCH', outcome, { done: true }],
       ['DELETE', outcome],
+      ['POST', `${outcome}/restore`],
     ] as const) {
       must(await room.host.call(method, room.path + path, body), 409, 'room_not_live');
     }
