@@ -18,6 +18,7 @@ export interface MessagesApi {
   markOutcome(roomId: string, messageId: string, input: OutcomeInput): Promise<Message>;
   tickOutcome(roomId: string, messageId: string, done: boolean): Promise<Message>;
   clearOutcome(roomId: string, messageId: string): Promise<Message>;
+  restoreOutcome(roomId: string, messageId: string): Promise<Message>;
   report(roomId: string, messageId: string, input: ReportInput): Promise<void>;
   listReports(roomId: string): Promise<ReportedMessage[]>;
   review(roomId: string, messageId: string, hidden: boolean): Promise<Message>;
@@ -36,6 +37,7 @@ export function createMessagesApi(send: Send): MessagesApi {
     markOutcome: (roomId, id, input) => write('PUT', roomId, `/${id}/outcome`, input),
     tickOutcome: (roomId, id, done) => write('PATCH', roomId, `/${id}/outcome`, { done }),
     clearOutcome: (roomId, id) => write('DELETE', roomId, `/${id}/outcome`),
+    restoreOutcome: (roomId, id) => write('POST', roomId, `/${id}/outcome/restore`, {}),
     report: (roomId, id, data) =>
       send({ method: 'POST', url: roomUrl(roomId, `/messages/${id}/reports`), data }),
     listReports: (roomId) =>

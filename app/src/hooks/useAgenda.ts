@@ -4,6 +4,7 @@ import { useClock } from '@/stores/clock';
 import { sync, useSync } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
 import { outcomesUnder } from '@/utils/outcomes';
+import { useOutcomeHeads } from './useOutcomes';
 import { useIsHost, useIsLive, useRoom, useRoomId } from './useRoom';
 
 const MINUTE_MS = 60_000;
@@ -31,7 +32,7 @@ export function useMoveAgenda(): (toIndex: number) => Promise<void> {
   const { t } = useTranslation();
   const roomId = useRoomId();
   const from = useCurrentItem();
-  const marked = useRoom((copy) => copy.marked);
+  const marked = useOutcomeHeads();
   return async (toIndex) => {
     await sync.moveAgenda(roomId, toIndex);
     if (!from || toIndex <= from.position || outcomesUnder(marked, from).length > 0) return;

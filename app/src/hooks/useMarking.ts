@@ -1,6 +1,6 @@
 import type { Message } from '@meeting/core';
 import { useTranslation } from 'react-i18next';
-import { sync, useSync } from '@/stores/sync';
+import { sync } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
 import { useRoom } from './useRoom';
 
@@ -13,27 +13,21 @@ export function useReadOnlyReason(): string | null {
 
 interface Marking {
   markDecision: () => Promise<void>;
-  /** Offers Undo. An action whose owner has gone can come back only through `reassign`. */
-  clear: (reassign: () => void) => Promise<void>;
+  /** Offers Undo. */
+  clear: () => Promise<void>;
 }
 
 export function useMarking({ roomId, id, outcome }: Message): Marking {
   const { t } = useTranslation();
-  const restore = async (reassign: () => void): Promise<void> => {
-    if (!outcome) return;
-    const { type, assigneeParticipantId, dueDate, summary } = outcome;
-    const participants = useSync.getState().rooms[roomId]?.participants;
-    const owner = participants?.find((participant) => participant.id === assigneeParticipantId);
-    if (owner && owner.state !== 'active') return reassign();
-    await sync.markOutcome(roomId, id, { type, assigneeParticipantId, dueDate, summary });
-    if (outcome.done) await sync.tickOutcome(roomId, id, true);
-  };
   return {
     markDecision: () =>
       sync.markOutcome(roomId, id, { type: 'decision', summary: outcome?.summary }),
-    async clear(reassign) {
+    async clear() {
       await sync.clearOutcome(roomId, id);
-      showToast(t('outcome.cleared'), { label: t('common.undo'), accept: () => restore(reassign) });
+      showToast(t('outcome.cleared'), {
+        label: t('common.undo'),
+        accept: () => sync.restoreOutcome(roomId, id),
+      });
     },
   };
 }

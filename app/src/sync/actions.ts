@@ -44,4 +44,6 @@ export interface SyncActions {
   markOutcome(roomId: string, messageId: string, input: OutcomeInput): Promise<void>;
   tickOutcome(roomId: string, messageId: string, done: boolean): Promise<void>;
   clearOutcome(roomId: string, messageId: string): Promise<void>;
+  /** Undoes `clearOutcome`, unless the message has been marked again. */
+  restoreOutcome(roomId: string, messageId: string): Promise<void>;
 }

@@ -72,5 +72,6 @@ export function bindActions(engine: () => Engine): SyncActions {
     markOutcome: (roomId, id, input) => writeMessage((api) => api.markOutcome(roomId, id, input)),
     tickOutcome: (roomId, id, done) => writeMessage((api) => api.tickOutcome(roomId, id, done)),
     clearOutcome: (roomId, id) => writeMessage((api) => api.clearOutcome(roomId, id)),
+    restoreOutcome: (roomId, id) => writeMessage((api) => api.restoreOutcome(roomId, id)),
   };
 }

@@ -7,6 +7,7 @@ import type {
   Room,
   RoomSummary,
 } from '@meeting/core';
+import type { OutcomeHead } from '@/utils/outcomes';
 
 /** This device's copy of a room. */
 export interface RoomCopy {
@@ -24,7 +25,9 @@ export interface RoomCopy {
   excerpt: MessagePage | null;
   /** Every visible message with an outcome, oldest first. */
   marked: MarkedMessage[];
-  /** The cache had no space for the oldest outcomes; they return with the next catch-up. */
+  /** The oldest outcomes, where the cache had no space for them. The next catch-up brings them. */
+  omitted?: OutcomeHead[];
+  /** Likewise from a cache of format 1, which kept no count of those that it left out. */
   partial?: boolean;
 }
 

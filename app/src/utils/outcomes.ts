@@ -1,20 +1,31 @@
 import type { AgendaItem, MarkedMessage, Outcome } from '@meeting/core';
 
+/** As much of a marked message as counting needs. */
+export interface OutcomeHead extends Pick<MarkedMessage, 'seq' | 'agendaItemId'> {
+  outcome: Pick<Outcome, 'type' | 'done'>;
+}
+
+type Kind = OutcomeHead['outcome'];
+
 const MATCHES = {
-  decisions: ({ type }: Outcome) => type === 'decision',
-  actions: ({ type }: Outcome) => type === 'action',
-  open: ({ type, done }: Outcome) => type === 'action' && !done,
+  decisions: ({ type }: Kind) => type === 'decision',
+  actions: ({ type }: Kind) => type === 'action',
+  open: ({ type, done }: Kind) => type === 'action' && !done,
 };
 
 export type OutcomeFilter = keyof typeof MATCHES;
 
 export const OUTCOME_FILTERS = Object.keys(MATCHES) as OutcomeFilter[];
 
-export const filterOutcomes = (marked: MarkedMessage[], filter: OutcomeFilter): MarkedMessage[] =>
-  marked.filter(({ outcome }) => MATCHES[filter](outcome));
+export const filterOutcomes = <Marked extends OutcomeHead>(
+  marked: Marked[],
+  filter: OutcomeFilter,
+): Marked[] => marked.filter(({ outcome }) => MATCHES[filter](outcome));
 
-export const outcomesUnder = (marked: MarkedMessage[], item: AgendaItem): MarkedMessage[] =>
-  marked.filter(({ agendaItemId }) => agendaItemId === item.id);
+export const outcomesUnder = <Marked extends OutcomeHead>(
+  marked: Marked[],
+  item: AgendaItem,
+): Marked[] => marked.filter(({ agendaItemId }) => agendaItemId === item.id);
 
 export interface AgendaGroup {
   /** Null for messages whose item was deleted. */

@@ -18,21 +18,48 @@ const pick = <Item>(items: readonly Item[], n: number) => items[n % items.length
 /** Mostly one of a few old messages, so that moves collide; sometimes any. */
 const target = ({ rehearsal, n }: Turn) => pick(rehearsal.messageIds, n % 3 ? (n % 7) * 9 : n);
 
+/** One that the tab shows as marked, if there is any. */
+function outcome(turn: Turn, type?: string) {
+  const marked = turn.tab.copy(turn.roomId)?.marked ?? [];
+  const fitting = marked.filter((message) => !type || message.outcome.type === type);
+  return fitting.length > 0 ? pick(fitting, turn.n).id : target(turn);
+}
+
 const fates = (choices: Fate[], n: number) => () => pick(choices, (n = (n * 48271) % 2147483647));
 
 /** Everything that a person or the network can do in a rehearsal, with its weight. */
 export const MOVES = {
   send: [10, ({ rehearsal, tab, roomId }) => tab.sync.send(roomId, rehearsal.nextBody())],
   mark: [
-    6,
+    8,
     (turn) => {
-      const { tab, host, roomId, n } = turn;
-      const action = { type: 'action', assigneeParticipantId: host.summary(roomId)?.me } as const;
+      const { rehearsal, tab, roomId, n } = turn;
+      const action = {
+        type: 'action',
+        assigneeParticipantId: pick(rehearsal.participantIds, n >> 1),
+        dueDate: pick([null, '2027-03-06'], n >> 2),
+        summary: pick([null, `Summary ${n}`], n >> 3),
+      } as const;
       return tab.sync.markOutcome(roomId, target(turn), n % 2 ? action : { type: 'decision' });
     },
   ],
-  tick: [2, (turn) => turn.tab.sync.tickOutcome(turn.roomId, target(turn), turn.n % 2 === 0)],
-  clear: [4, (turn) => turn.tab.sync.clearOutcome(turn.roomId, target(turn))],
+  tick: [
+    4,
+    (turn) => turn.tab.sync.tickOutcome(turn.roomId, outcome(turn, 'action'), turn.n % 3 > 0),
+  ],
+  clear: [
+    4,
+    (turn) => {
+      const id = outcome(turn);
+      turn.rehearsal.clearedIds.push(id);
+      return turn.tab.sync.clearOutcome(turn.roomId, id);
+    },
+  ],
+  restore: [
+    3,
+    (turn) =>
+      turn.tab.sync.restoreOutcome(turn.roomId, turn.rehearsal.clearedIds.pop() ?? target(turn)),
+  ],
   hide: [3, (turn) => directApi(turn.host).review(turn.roomId, target(turn), turn.n % 2 === 0)],
   moveAgenda: [2, ({ host, roomId, n }) => host.sync.moveAgenda(roomId, n % 2)],
   moveStatus: [

@@ -22,6 +22,7 @@ export const steps = fc.array(step, { minLength: 150, maxLength: 150 });
 export class Rehearsal {
   /** Faults seen in passing states, and errors that no refusal explains. */
   readonly glitches: unknown[] = [];
+  readonly clearedIds: string[] = [];
   private readonly sent: string[] = [];
   private readonly copiesSeen = new Set<RoomCopy>();
   private readonly discarded = new Set<string>();
@@ -98,6 +99,13 @@ export class Rehearsal {
           .join();
       expect(order(timeline.messages)).toBe(order(history));
     }
+  }
+
+  /** The states of an outcome that some tab showed along the way. */
+  outcomesSeen() {
+    return [...this.copiesSeen].flatMap(({ marked }) =>
+      marked.map(({ outcome }) => (outcome.done ? 'done' : outcome.type)),
+    );
   }
 
   end() {

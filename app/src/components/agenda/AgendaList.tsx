@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, ErrorText, Hint, Icon, Row, Text, Touchable } from '@/components/controls';
 import { useCanMoveAgenda, useCountdown, useMoveAgenda } from '@/hooks/useAgenda';
+import { useOutcomeHeads } from '@/hooks/useOutcomes';
 import { useRoom } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { closeSheet } from '@/stores/sheet';
@@ -12,22 +13,21 @@ import { outcomesUnder } from '@/utils/outcomes';
 
 function ItemLine({ item, currentIndex }: { item: AgendaItem; currentIndex: number }): ReactNode {
   const { t } = useTranslation();
-  const count = outcomesUnder(
-    useRoom((copy) => copy.marked),
-    item,
-  ).length;
+  const count = outcomesUnder(useOutcomeHeads(), item).length;
   const countdown = useCountdown();
   const current = item.position === currentIndex;
-  const otherIcon = item.position < currentIndex ? 'checkmark' : 'ellipse-outline';
+  const ended = useRoom(({ room }) => room.status === 'ended');
+  const running = current && !ended;
+  const otherIcon = item.position <= currentIndex ? 'checkmark' : 'ellipse-outline';
   return (
     <>
-      <Icon name={current ? 'play' : otherIcon} size={16} colour={current ? 'action' : 'quiet'} />
+      <Icon name={running ? 'play' : otherIcon} size={16} colour={running ? 'action' : 'quiet'} />
       <Column gap={0} fill>
         <Row wrap style={styles.words}>
           <Text variant="detail" colour={current ? 'text' : 'quiet'}>
             {item.title}
           </Text>
-          {current && countdown ? (
+          {running && countdown ? (
             <Text variant="tag" colour={countdown.overtime ? 'danger' : 'action'}>
               {countdown.text}
             </Text>

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hint, Icon, Panel, Section, Text } from '@/components/controls';
 import { OUTCOME_LOOK } from '@/components/outcome/look';
+import { OmittedNote } from '@/components/outcome/OmittedNote';
 import { OutcomeLine } from '@/components/outcome/OutcomeLine';
 import { useAgendaHeading } from '@/hooks/useAgenda';
+import { useOutcomeCount } from '@/hooks/useOutcomes';
 import { useRoom, useRoomId } from '@/hooks/useRoom';
 import { filterOutcomes, groupByAgenda, sortByDueDate } from '@/utils/outcomes';
 
@@ -39,16 +41,18 @@ export function AssistantPreview(): ReactNode {
   const agenda = useRoom((copy) => copy.agenda);
   const participants = useRoom((copy) => copy.participants);
   const open = sortByDueDate(filterOutcomes(marked, 'open'));
+  const noneOpen = useOutcomeCount('open').isNone;
   if (marked.length === 0) return <Hint>{t('assistant.empty')}</Hint>;
   return (
     <>
+      <OmittedNote />
       <Section title={t('assistant.byAgenda')}>
         {groupByAgenda(marked, agenda).map(({ item, messages }) => (
           <Group key={item?.id ?? 'none'} title={heading(item)} messages={messages} />
         ))}
       </Section>
       <Section title={t('assistant.byAssignee')}>
-        {open.length === 0 && <Hint>{t('filters.empty.open')}</Hint>}
+        {noneOpen && <Hint>{t('filters.empty.open')}</Hint>}
         {participants.map(({ id, name }) => (
           <Group
             key={id}

@@ -95,7 +95,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
             icon="close-circle-outline"
             label={t('outcome.clear')}
             disabled={disabled}
-            onPress={finish(() => clear(mark.action))}
+            onPress={finish(clear)}
           />
         </>
       )}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { Row, Text, Touchable } from '@/components/controls';
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
+import { useOutcomeCount } from '@/hooks/useOutcomes';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
-import { OUTCOME_FILTERS, filterOutcomes, type OutcomeFilter } from '@/utils/outcomes';
+import { OUTCOME_FILTERS, type OutcomeFilter } from '@/utils/outcomes';
 
 interface Props {
   /** Undefined is All. */
@@ -12,51 +12,54 @@ interface Props {
   onChange: (filter: OutcomeFilter | undefined) => void;
 }
 
-export function FilterTabs({ filter, onChange }: Props): ReactNode {
+function Tab({ value, filter, onChange }: Props & { value: Props['filter'] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const marked = useRoom((copy) => copy.marked);
-  // Offline, a room with very many outcomes has only its newest in the cache.
-  const orMore = useRoom(({ partial }) => (partial ? '+' : ''));
-  const tabs = [
-    { value: undefined, label: t('filters.all') },
-    ...OUTCOME_FILTERS.map((value) => ({
-      value,
-      label: `${t(`filters.${value}`)} ${filterOutcomes(marked, value).length}${orMore}`,
-    })),
-  ];
+  const { cramped } = useLayout();
+  const { total } = useOutcomeCount(value);
+  const chosen = value === filter;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-    >
-      <Row gap={0} role="tablist" aria-label={t('filters.label')} style={styles.tabs}>
-        {tabs.map(({ value, label }) => (
-          <Touchable
-            key={value ?? 'all'}
-            role="tab"
-            aria-selected={value === filter}
-            onPress={() => onChange(value)}
-            style={styles.tab}
-          >
-            <View style={[styles.tile, value === filter && styles.raised]}>
-              <Text variant="small" colour={value === filter ? 'text' : 'quiet'}>
-                {label}
-              </Text>
-            </View>
-          </Touchable>
-        ))}
+    <Touchable role="tab" aria-selected={chosen} onPress={() => onChange(value)} style={styles.tab}>
+      <Row style={[styles.tile, cramped && styles.narrow, chosen && styles.raised]}>
+        <Text centred variant="small" colour={chosen ? 'text' : 'quiet'}>
+          {value ? `${t(`filters.${value}`)} ${total}` : t('filters.all')}
+        </Text>
       </Row>
-    </ScrollView>
+    </Touchable>
+  );
+}
+
+/** All four always show: where the counts or the text are large, they take a second line. */
+export function FilterTabs(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { cramped } = useLayout();
+  return (
+    <Row
+      wrap
+      gap={0}
+      role="tablist"
+      aria-label={t('filters.label')}
+      style={[styles.tabs, cramped && styles.edgeToEdge]}
+    >
+      {[undefined, ...OUTCOME_FILTERS].map((value) => (
+        <Tab key={value ?? 'all'} value={value} {...props} />
+      ))}
+    </Row>
   );
 }
 
 const useStyles = themedStyles(({ raised }) => ({
-  strip: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', width: '100%', maxWidth: SIZE.column },
-  tabs: { paddingHorizontal: 8, paddingVertical: 4 },
+  tabs: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.column,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
+  edgeToEdge: { paddingHorizontal: 0, justifyContent: 'space-evenly' },
   tab: { justifyContent: 'center', backgroundColor: 'transparent' },
   tile: { paddingHorizontal: 10, paddingVertical: 7, borderRadius: RADIUS.control },
+  narrow: { paddingHorizontal: 5 },
   raised: { backgroundColor: raised },
 }));

@@ -7,9 +7,11 @@ import { MessageRow } from '@/components/message/MessageRow';
 import { READING_LIST, ReadingColumn } from '@/components/room/ReadingColumn';
 import { useAgendaHeading } from '@/hooks/useAgenda';
 import { useOpenMessage } from '@/hooks/useOpenMessage';
+import { useOutcomeCount } from '@/hooks/useOutcomes';
 import { useRoom } from '@/hooks/useRoom';
 import { filterOutcomes, groupByAgenda, type OutcomeFilter } from '@/utils/outcomes';
 import { OUTCOME_LOOK } from './look';
+import { OmittedNote } from './OmittedNote';
 
 interface Entry {
   message: MarkedMessage;
@@ -24,6 +26,7 @@ export function FilteredList({ filter }: { filter: OutcomeFilter }): ReactNode {
   const { t } = useTranslation();
   const marked = useRoom((copy) => copy.marked);
   const agenda = useRoom((copy) => copy.agenda);
+  const { isNone } = useOutcomeCount(filter);
   const openMessage = useOpenMessage();
   const heading = useAgendaHeading();
 
@@ -32,7 +35,7 @@ export function FilteredList({ filter }: { filter: OutcomeFilter }): ReactNode {
       messages.map((message, index): Entry => ({ message, item, startsGroup: index === 0 })),
   );
 
-  if (entries.length === 0) {
+  if (isNone) {
     const { icon } = OUTCOME_LOOK[filter === 'decisions' ? 'decision' : 'action'];
     return (
       <Placeholder
@@ -43,18 +46,23 @@ export function FilteredList({ filter }: { filter: OutcomeFilter }): ReactNode {
     );
   }
   return (
-    <LegendList
-      {...READING_LIST}
-      estimatedItemSize={104}
-      data={entries}
-      keyExtractor={({ message }) => message.id}
-      itemsAreEqual={isSameEntry}
-      renderItem={({ item: { message, item, startsGroup } }) => (
-        <ReadingColumn>
-          {startsGroup && <Hairline label={heading(item)} />}
-          <MessageRow message={message} onOpen={openMessage} />
-        </ReadingColumn>
-      )}
-    />
+    <>
+      <ReadingColumn>
+        <OmittedNote filter={filter} />
+      </ReadingColumn>
+      <LegendList
+        {...READING_LIST}
+        estimatedItemSize={104}
+        data={entries}
+        keyExtractor={({ message }) => message.id}
+        itemsAreEqual={isSameEntry}
+        renderItem={({ item: { message, item, startsGroup } }) => (
+          <ReadingColumn>
+            {startsGroup && <Hairline label={heading(item)} />}
+            <MessageRow message={message} onOpen={openMessage} />
+          </ReadingColumn>
+        )}
+      />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, NameList, Panel, Row, Text } from '@/components/controls';
 import { OUTCOME_LOOK } from '@/components/outcome/look';
 import { Confirm } from '@/components/sheet';
+import { useOutcomeHeads } from '@/hooks/useOutcomes';
 import { useRoom, useRoomId } from '@/hooks/useRoom';
 import { sync } from '@/stores/sync';
 import { filterOutcomes, outcomesUnder } from '@/utils/outcomes';
@@ -11,7 +12,7 @@ import { filterOutcomes, outcomesUnder } from '@/utils/outcomes';
 export function EndRoomSheet(): ReactNode {
   const { t } = useTranslation();
   const roomId = useRoomId();
-  const marked = useRoom((copy) => copy.marked);
+  const marked = useOutcomeHeads();
   const bare = useRoom((copy) => copy.agenda).filter(
     (item) => outcomesUnder(marked, item).length === 0,
   );

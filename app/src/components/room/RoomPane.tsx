@@ -1,5 +1,5 @@
-import type { Participant } from '@meeting/core';
-import type { ReactNode } from 'react';
+import type { MarkedMessage, Participant } from '@meeting/core';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Button, Hint, Row, Section } from '@/components/controls';
 import { OutcomeLine } from '@/components/outcome/OutcomeLine';
 import { ParticipantName, usePresenceText } from '@/components/participants/ParticipantName';
 import { useOpenMessage } from '@/hooks/useOpenMessage';
+import { useOutcomeCount } from '@/hooks/useOutcomes';
 import { useActiveParticipants, useRoom } from '@/hooks/useRoom';
 import { SIZE, themedStyles } from '@/theme';
 import { filterOutcomes, type OutcomeFilter } from '@/utils/outcomes';
@@ -21,22 +22,26 @@ interface Props {
 
 function Outcomes({ filter, onFilter }: Props & { filter: OutcomeFilter }): ReactNode {
   const { t } = useTranslation();
-  const messages = filterOutcomes(
+  // A room's messages are drawn first, and the pane's lists a moment later.
+  const marked = useDeferredValue<MarkedMessage[] | null>(
     useRoom((copy) => copy.marked),
-    filter,
+    null,
   );
   const openMessage = useOpenMessage();
+  const { total, isWhole, isNone } = useOutcomeCount(filter);
+  if (!marked) return null;
+  const messages = filterOutcomes(marked, filter);
   return (
     <Section title={t(`filters.${filter}`)} gap={0}>
-      {messages.length === 0 && <Hint>{t(`filters.empty.${filter}`)}</Hint>}
+      {isNone && <Hint>{t(`filters.empty.${filter}`)}</Hint>}
       {messages.slice(-MOST_LISTED).map((message) => (
         <OutcomeLine key={message.id} message={message} onOpen={openMessage} />
       ))}
-      {messages.length > MOST_LISTED && (
+      {(messages.length > MOST_LISTED || !isWhole) && (
         <Button
           variant="plain"
           colour="action"
-          label={t('filters.seeAll', { total: messages.length })}
+          label={t('filters.seeAll', { total })}
           onPress={() => onFilter(filter)}
         />
       )}

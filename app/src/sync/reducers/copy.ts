@@ -8,8 +8,9 @@ import {
   type RoomState,
 } from '@meeting/core';
 import type { RoomAnswer } from '@/api/rooms';
+import type { OutcomeHead } from '@/utils/outcomes';
 import type { RoomCopy } from '../state';
-import { patch, reuse, reuseEach } from './identity';
+import { patch, reuse, reuseEach, without } from './identity';
 import { findBySeq, merge, newer, newestUpTo, spans } from './sequence';
 
 /** The newest copy of a message, so that every list holds the same object. */
@@ -26,10 +27,12 @@ function mergeWithin(stretch: MessagePage, incoming: readonly Message[]): Messag
 /** A message outside the loaded stretches changes the marked list only, so they have no holes. */
 export function withMessages(copy: RoomCopy, messages: readonly Message[]): RoomCopy {
   const incoming = messages.map((message) => truthOf(copy, message));
+  const isIncoming = (head: OutcomeHead): boolean => incoming.some(({ seq }) => seq === head.seq);
   return patch(copy, {
     timeline: mergeWithin(copy.timeline, incoming),
     excerpt: copy.excerpt && mergeWithin(copy.excerpt, incoming),
     marked: merge(copy.marked, incoming, isMarked),
+    ...(copy.omitted && { omitted: without(copy.omitted, isIncoming) }),
   });
 }
 
@@ -69,7 +72,7 @@ export function withEvent(copy: RoomCopy, { payload }: RoomEvent): RoomCopy {
 
 /** Where a catch-up starts: never at a message known only from a send or a page. */
 export function catchUpAnchor(copy: RoomCopy | undefined): string | undefined {
-  if (!copy || copy.partial) return undefined;
+  if (!copy || copy.omitted || copy.partial) return undefined;
   return newestUpTo(copy.timeline.messages, copy.version)?.id;
 }
 

@@ -4,7 +4,7 @@ import { summaryOf } from '../reducers/summaries';
 import { Errand } from '../retry';
 import type { RoomCopy } from '../state';
 import { Timer } from '../timer';
-import { CACHE_CAPS, fitForCache, isWholeCopy, isWholeList } from './cacheRecords';
+import { CACHE_CAPS, encodeRoom, isWholeCopy, isWholeList, ROOM_FORMATS } from './cacheRecords';
 import { keysUnder, roomsListKey, shelfKey, wipeRooms } from './keys';
 import { encodeRecord, readRecord } from './records';
 
@@ -42,7 +42,7 @@ export class Cache {
   }
 
   readRoom(roomId: string): Promise<RoomCopy | null> {
-    return readRecord(this.context.storage, this.keyOf(roomId), isWholeCopy);
+    return readRecord(this.context.storage, this.keyOf(roomId), isWholeCopy, ROOM_FORMATS);
   }
 
   flush(): Promise<void> {
@@ -95,7 +95,7 @@ export class Cache {
     const copy = context.state.rooms[roomId];
     if (!copy) return;
     const key = this.keyOf(roomId);
-    const record = encodeRecord(fitForCache(copy));
+    const record = encodeRoom(copy);
     await this.makeSpace(key, record.length);
     // The room may have gone in the meantime, and must not come back.
     if (!context.state.rooms[roomId]) return;

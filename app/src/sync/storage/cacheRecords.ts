@@ -1,34 +1,45 @@
 import type { Message, RoomSummary } from '@meeting/core';
 import { trimmed } from '../reducers/copy';
 import type { RoomCopy } from '../state';
-import { areStrings } from './records';
+import { headOnly, pack, unpack, type PackedRoom } from './packedRoom';
+import { areStrings, encodeRecord, type Formats } from './records';
 
-/** In characters, at up to 3 bytes each. Android reads 2 MB a row and holds 6 MB in all. */
+/** Android reads 2 MB a row and holds 6 MB in all; Safari holds 2.6 million characters. */
 export const CACHE_CAPS = {
-  allRooms: 1_500_000,
-  oneRoom: 650_000,
-  timeline: 200_000,
+  /** In characters, at up to 3 bytes each. */
+  allRooms: 1_900_000,
+  roomBytes: 1_900_000,
+  timelineBytes: 300_000,
   messages: 200,
   listedRooms: 300,
 } as const;
 
-/** How many of the newest messages fit in `budget` characters. Reads no more than that. */
-function countFitting(messages: Message[], budget: number): number {
+export const ROOM_FORMATS: Formats<RoomCopy> = { 1: (copy: RoomCopy) => copy, 2: unpack };
+
+const utf8 = new TextEncoder();
+const bytesOf = (value: unknown): number => utf8.encode(JSON.stringify(value)).length;
+
+/** How many of the last items fit in `budget` bytes. Reads no more than that. */
+function countFitting(items: unknown[], budget: number): number {
   let size = 0;
-  const overflowAt = messages.findLastIndex(
-    (message) => (size += JSON.stringify(message).length + 1) > budget,
-  );
-  return messages.length - 1 - overflowAt;
+  return items.length - 1 - items.findLastIndex((item) => (size += bytesOf(item) + 1) > budget);
+}
+
+/** The oldest outcomes lose all but what counts them, until the room fits. */
+function withinCap(packed: PackedRoom): PackedRoom {
+  const { outcomes } = packed;
+  const heads = outcomes.map(headOnly);
+  const rests = outcomes.map(([, , , , rest]) => rest ?? null);
+  const spare = CACHE_CAPS.roomBytes - bytesOf({ ...packed, outcomes: heads });
+  const cut = outcomes.length - countFitting(rests, spare);
+  return { ...packed, outcomes: [...heads.slice(0, cut), ...outcomes.slice(cut)] };
 }
 
 /** As much of a room as one cache entry holds: its newest messages, then its newest outcomes. */
-export function fitForCache(copy: RoomCopy): RoomCopy {
+export function encodeRoom(copy: RoomCopy): string {
   const recent = trimmed(copy, CACHE_CAPS.messages);
-  const kept = trimmed(recent, countFitting(recent.timeline.messages, CACHE_CAPS.timeline));
-  const used = JSON.stringify({ ...kept, marked: [] }).length;
-  const count = countFitting(copy.marked, CACHE_CAPS.oneRoom - used);
-  if (count === copy.marked.length) return kept;
-  return { ...kept, marked: copy.marked.slice(copy.marked.length - count), partial: true };
+  const kept = trimmed(recent, countFitting(recent.timeline.messages, CACHE_CAPS.timelineBytes));
+  return encodeRecord(withinCap(pack(kept)), 2);
 }
 
 const isMessage = ({ id, participantId, body, createdAt, seq, version }: Message): boolean =>

@@ -1,0 +1,64 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRoom } from '@/hooks/useRoom';
+import { OUTCOME_FILTERS, filterOutcomes, type OutcomeFilter } from '@/utils/outcomes';
+import { FilteredList } from './FilteredList';
+
+/** Fewer rows than this are quick to mount, and leave no place to keep. */
+const SCREENFUL = 5;
+/** The lists take turns after the timeline, so that none holds up input for long. */
+const FIRST_TURN_MS = 200;
+const TURN_MS = 80;
+
+function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.unseen]}>
+      {children}
+    </View>
+  );
+}
+
+function ListLayer({ filter, shown }: { filter: OutcomeFilter; shown: boolean }): ReactNode {
+  const marked = useRoom((copy) => copy.marked);
+  const isLong = filterOutcomes(marked, filter).length >= SCREENFUL;
+  const [hadTurn, setHadTurn] = useState(false);
+  useEffect(() => {
+    const delayMs = FIRST_TURN_MS + TURN_MS * OUTCOME_FILTERS.indexOf(filter);
+    const timer = setTimeout(() => setHadTurn(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [filter]);
+
+  if (!shown && !(isLong && hadTurn)) return null;
+  return (
+    <Layer shown={shown}>
+      <FilteredList filter={filter} />
+    </Layer>
+  );
+}
+
+interface Props {
+  /** Undefined is All. */
+  filter: OutcomeFilter | undefined;
+  /** The timeline. */
+  children: ReactNode;
+}
+
+/**
+ * The timeline and every long list stay laid out, one over the other. A switch then mounts no row,
+ * and each comes back at my place.
+ */
+export function FilteredViews({ filter, children }: Props): ReactNode {
+  return (
+    <View style={styles.views}>
+      <Layer shown={filter === undefined}>{children}</Layer>
+      {OUTCOME_FILTERS.map((each) => (
+        <ListLayer key={each} filter={each} shown={each === filter} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { flex: 1 },
+  unseen: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
+});
