@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Writable } from 'node:stream';
@@ -64,7 +63,6 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
     const signIn = parts.signIn ?? oneTimeCodes(store, courier, publicUrl);
     const shutdown = new AbortController();
     const closing = shutdown.signal;
-    setMaxListeners(0, closing);
     const services = { settings, publicUrl, store, limits, hub, presence, signIn, log, closing };
 
     undo.push(sweepHourly(services));

@@ -11,8 +11,8 @@ const LISTENING_MS = 30_000;
 interface Poll {
   after?: string;
   waitSeconds: number;
-  /** Aborts when the caller hangs up. */
-  hungUp: AbortSignal;
+  /** In place of an AbortSignal, which is costly to make and to abort for every poll. */
+  onHangUp(listener: () => void): void;
 }
 
 /** One poll's wait. It remembers a change that comes while the poll is busy reading. */
@@ -50,13 +50,13 @@ export function longPoll(
   });
 
   const markListening = (agent: AgentAccess): void =>
-    presence.mark({ ...agent, holder: 'poll' }, LISTENING_MS);
+    presence.mark({ holder: 'poll', ...agent }, LISTENING_MS);
 
   /** Holds one of the agent's places until the returned function is called. */
   function begin(
     wait: Wait,
     { participantId }: AgentAccess,
-    { waitSeconds, hungUp }: Poll,
+    { waitSeconds, onHangUp }: Poll,
   ): () => void {
     const waits = waitsByAgent.get(participantId) ?? new Set();
     if (waits.size >= WAITING_POLLS_PER_AGENT) {
@@ -65,7 +65,7 @@ export function longPoll(
     }
     waitsByAgent.set(participantId, waits.add(wait));
     const timer = setTimeout(wait.end, waitSeconds * 1000);
-    hungUp.addEventListener('abort', wait.end);
+    onHangUp(wait.end);
     return () => {
       clearTimeout(timer);
       waits.delete(wait);
@@ -84,7 +84,7 @@ export function longPoll(
       const { settledUpTo } = reading;
       const hasNews = (): boolean =>
         reading.events.messages.length > 0 || reading.lastOutcomeChange > settledUpTo;
-      if (hasNews() || poll.waitSeconds === 0 || poll.hungUp.aborted || closing.aborted) {
+      if (hasNews() || poll.waitSeconds === 0 || closing.aborted) {
         return reading.events;
       }
 

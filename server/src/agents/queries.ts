@@ -66,7 +66,7 @@ export async function listOutcomeChanges(
   agentId: string,
   stretch: Stretch,
 ): Promise<{ outcomes: AgentOutcome[]; lastChange: number }> {
-  const rows = await selectOutcomeChanges(db, stretch);
+  const rows = stretch.after < stretch.upTo ? await selectOutcomeChanges(db, stretch) : [];
   const outcomes = rows.map((row) => ({
     messageId: row.id,
     type: row.type,

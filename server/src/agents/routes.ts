@@ -56,13 +56,12 @@ export const agentRoutes: Routes = async (app, { services }) => {
         response: { 200: eventsAnswer, ...refusals('invalid_request', 'invalid_cursor') },
       },
     },
-    ({ agent, query, socket }, reply) => {
-      const caller = new AbortController();
-      if (socket.destroyed) caller.abort();
-      reply.raw.once('close', () => caller.abort());
-      const waitSeconds = Math.min(query.wait, AGENT_LIMITS.waitSeconds);
-      return poll(agent, { after: query.after, waitSeconds, hungUp: caller.signal });
-    },
+    ({ agent, query, socket }, reply) =>
+      poll(agent, {
+        after: query.after,
+        waitSeconds: Math.min(query.wait, AGENT_LIMITS.waitSeconds),
+        onHangUp: (listener) => (socket.destroyed ? listener() : reply.raw.once('close', listener)),
+      }),
   );
 
   app.post(

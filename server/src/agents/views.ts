@@ -57,12 +57,19 @@ export function readEvents(services: Services, agent: Access, after?: string): P
     const mentionsMe = (body: string): boolean =>
       findMentions(body, [me.name]).length > 0 &&
       findMentions(body, names).some(({ name }) => name === me.name);
-    const messages = page.map(({ seq, kind, authorKind, ...message }) => ({
-      ...message,
-      kind: kind === 'system' ? kind : authorKind,
-      self: kind === 'text' && message.authorId === me.id,
-      mentionsYou: kind === 'text' && mentionsMe(message.body),
-    }));
+    const messages = page.map(
+      ({ id, author, authorId, authorKind, kind, body, createdAt, proposes }) => ({
+        id,
+        author,
+        authorId,
+        kind: kind === 'system' ? kind : authorKind,
+        body,
+        createdAt,
+        self: kind === 'text' && authorId === me.id,
+        mentionsYou: kind === 'text' && mentionsMe(body),
+        proposes,
+      }),
+    );
 
     const cursor = cursorAt(room.id, upTo);
     return {

@@ -122,5 +122,5 @@ const insertUnlessTaken = prepared((db, row: FreshMessage) =>
 export async function insertMessage(db: Db, row: FreshMessage): Promise<Message> {
   const [inserted] = await insertUnlessTaken(db, row);
   if (!inserted) throw idConflict();
-  return toMessage({ ...row, version: row.seq, hidden: 0 });
+  return toMessage({ version: row.seq, hidden: 0, ...row });
 }

@@ -54,11 +54,12 @@ export class RoomChange {
     // Times follow the order even if the clock steps back, or another server's runs ahead.
     if (this.now > room.lastActivityAt) room.lastActivityAt = this.now;
     const message = await insertMessage(this.db, {
-      ...draft,
       roomId,
       agendaItemId: room.currentAgendaItemId,
       createdAt: room.lastActivityAt,
       seq: version,
+      // Last, since adding fields after a spread costs V8 a new hidden class every time.
+      ...draft,
     });
     this.record({ name: 'message:new', payload: { roomId, version, message } });
     return message;
