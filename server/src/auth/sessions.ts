@@ -24,12 +24,13 @@ const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
 );
 
 export async function authenticate(store: Store, token: string): Promise<Session> {
-  const [session] = await store.read((db) => findSession(db, { tokenHash: hashSecret(token) }));
-  if (!session) throw signedOut();
-  const idleMs = Date.now() - Date.parse(session.lastUsedAt);
+  const [row] = await store.read((db) => findSession(db, { tokenHash: hashSecret(token) }));
+  if (!row) throw signedOut();
+  const { id, userId, lastUsedAt } = row;
+  const idleMs = Date.now() - Date.parse(lastUsedAt);
   if (idleMs > SESSION_LAPSES_AFTER_MS) throw signedOut();
-  if (idleMs > NOTE_USE_AFTER_MS) await noteUse(store, session.id);
-  return session;
+  if (idleMs > NOTE_USE_AFTER_MS) await noteUse(store, id);
+  return { id, userId };
 }
 
 async function noteUse(store: Store, id: string): Promise<void> {

@@ -9,7 +9,11 @@ export interface Windows {
 }
 
 export class LocalWindows implements Windows {
-  private readonly uses = new LRUCache<string, number[]>({ max: 100_000 });
+  // With `max`, the cache would take all of its memory at the start.
+  private readonly uses = new LRUCache<string, number[]>({
+    maxSize: 100_000,
+    sizeCalculation: () => 1,
+  });
 
   admit(key: string, most: number, ms: number): number {
     const now = Date.now();

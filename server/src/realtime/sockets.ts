@@ -56,24 +56,25 @@ export function serveSockets(io: Io, services: Services): void {
     const { id, userId } = socket.data.session;
     void socket.join([channel.user(userId), channel.session(id)]);
     dropWhenBacklogged(socket);
+    // Socket.IO would keep the handshake's HTTP request in memory for as long as the socket lives.
+    Object.assign(socket.conn, { request: null });
     socket.on('disconnect', () => leaveSeat(services, socket));
 
     // One at a time, so that a slow join can't overtake the leave or the join after it. The first
     // turn catches a sign-out made during the handshake, which found no socket to close.
     let turn = confirmSession(services, socket).catch(() => void socket.conn.close());
-    for (const [name, handle] of Object.entries(SOCKET_HANDLERS)) {
-      socket.on(name as keyof ClientEvents, (...args) => {
-        const previous = turn;
-        const answered = answer(services, args, async () => {
-          await services.limits.take('requests', userId);
-          const { data, error } = roomParams.safeParse(args[0]);
-          if (error) throw refusalOf(error);
-          await previous;
-          return handle(services, socket, data.roomId);
-        });
-        turn = previous.then(() => answered);
+    socket.onAny((name: keyof ClientEvents, ...args: unknown[]) => {
+      if (!Object.hasOwn(SOCKET_HANDLERS, name)) return;
+      const previous = turn;
+      const answered = answer(services, args, async () => {
+        await services.limits.take('requests', userId);
+        const { data, error } = roomParams.safeParse(args[0]);
+        if (error) throw refusalOf(error);
+        await previous;
+        return SOCKET_HANDLERS[name](services, socket, data.roomId);
       });
-    }
+      turn = previous.then(() => answered);
+    });
   });
 }
 
