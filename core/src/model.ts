@@ -44,6 +44,9 @@ export interface AgendaItem {
 
 export type ParticipantKind = 'human' | 'agent';
 
+/** The name that an erased account leaves in its rooms. */
+export const DELETED_USER = 'Deleted user';
+
 export interface Participant {
   id: string;
   kind: ParticipantKind;

@@ -2,7 +2,6 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Writable } from 'node:stream';
 import { courierFor } from './auth/couriers';
-import { sweepHourly } from './auth/sweep';
 import { oneTimeCodes, type SignIn } from './auth/sign-in';
 import { openStore } from './db/open';
 import { buildApp, type App } from './http/app';
@@ -18,6 +17,7 @@ import { serveSockets } from './realtime/sockets';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { describeCause, StartupError } from './startup-error';
+import { startUpkeep } from './upkeep';
 
 export interface RunningServer {
   url: string;
@@ -65,7 +65,7 @@ export async function startServer(settings: Settings, parts: Parts = {}): Promis
     const closing = shutdown.signal;
     const services = { settings, publicUrl, store, limits, hub, presence, signIn, log, closing };
 
-    undo.push(sweepHourly(services));
+    undo.push(await startUpkeep(services));
 
     const app = await buildApp(http, services, parts.beforeRoutes);
     io.attach(http);

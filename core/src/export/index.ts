@@ -1,3 +1,3 @@
 export { transcriptFileName } from './fileName';
 export { transcriptMarkdown, transcriptWriter } from './transcript';
-export type { Meeting, Transcript, TranscriptWriter } from './transcript';
+export type { Meeting } from './transcript';

@@ -1,58 +1,51 @@
-import type { Db, ParticipantRow } from '../db/schema';
-import { ApiError } from '../http/errors';
-import { changeAnyRoom } from '../rooms/change';
-import { deleteRoom } from '../rooms/lifecycle';
+import type { Db } from '../db/schema';
+import type { Store } from '../db/store';
+import { ignoreNotFound } from '../http/errors';
+import { deleteRoom, finishDeletion } from '../rooms/deletion';
 import type { Services } from '../services';
 import { requireUser } from '../users/queries';
 import { eraseParticipant } from './erasure';
 
-type Seat = Pick<ParticipantRow, 'roomId' | 'role'>;
+type Ties = Record<'hosted' | 'joined', { roomId: string }[]>;
 
 /** Deletes the user if no room knows them any more. Otherwise gives the rooms that do. */
-async function deleteUnlessSeated(db: Db, userId: string): Promise<Seat[]> {
+async function deleteUnlessTied(store: Store, db: Db, userId: string): Promise<Ties | undefined> {
   const { email } = await requireUser(db, userId, { lock: true });
-  const seats = await db
-    .selectFrom('participants')
-    .select(['roomId', 'role'])
-    .where('userId', '=', userId)
+  const hosted = await db
+    .selectFrom('rooms')
+    .select('id as roomId')
+    .where('hostId', '=', userId)
     .execute();
-  if (seats.length === 0) {
-    await db.deleteFrom('signInCodes').where('email', '=', email).execute();
-    // Sessions, push tokens and blocks go with it, by cascade.
-    await db.deleteFrom('users').where('id', '=', userId).execute();
-  }
-  return seats;
-}
+  const joined = await db
+    .selectFrom('participants')
+    .select('roomId')
+    .where('userId', '=', userId)
+    .where('role', '!=', 'host')
+    .execute();
+  if (hosted.length + joined.length > 0) return { hosted, joined };
 
-async function clearSeat(
-  services: Services,
-  userId: string,
-  { roomId, role }: Seat,
-): Promise<void> {
-  try {
-    if (role === 'host') return await deleteRoom(services, { roomId, userId });
-    await changeAnyRoom(
-      services,
-      async () => roomId,
-      (change) => eraseParticipant(change, userId),
-    );
-  } catch (error) {
-    // The room was deleted meanwhile, which cleared the seat too.
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-  }
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  // Sessions, push tokens and blocks go with it, by cascade.
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+  store.scrub();
+  return undefined;
 }
 
 /**
  * The account goes last, so a deletion that fails halfway can be sent again. It repeats until no
- * seat is left, since another device may join or create a room meanwhile.
+ * room is left, since another device may join or create one meanwhile.
  */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const { store, hub } = services;
   for (;;) {
-    const seats = await store.write((db) => deleteUnlessSeated(db, userId));
-    if (seats.length === 0) break;
-    for (const seat of seats) await clearSeat(services, userId, seat);
+    const ties = await store.write((db) => deleteUnlessTied(store, db, userId));
+    if (!ties) break;
+    for (const { roomId } of ties.hosted) {
+      await deleteRoom(services, { roomId, userId }).catch(ignoreNotFound);
+      // Its host doesn't find a room whose deletion has already begun.
+      await finishDeletion(services, roomId);
+    }
+    for (const { roomId } of ties.joined) await eraseParticipant(services, { roomId, userId });
   }
-  store.scrub();
   hub.disconnectUser(userId);
 }

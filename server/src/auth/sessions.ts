@@ -11,7 +11,10 @@ export interface Session {
   userId: string;
 }
 
-export const SESSION_LAPSES_AFTER_MS = 30 * 86_400_000;
+const LAPSES_AFTER_MS = 30 * 86_400_000;
+
+/** A session last used before this time has lapsed. */
+export const lapsedBefore = (): string => new Date(Date.now() - LAPSES_AFTER_MS).toISOString();
 
 /** Recording every use would turn each read into a write. */
 const NOTE_USE_AFTER_MS = 3_600_000;
@@ -28,7 +31,7 @@ export async function authenticate(store: Store, token: string): Promise<Session
   if (!row) throw signedOut();
   const { id, userId, lastUsedAt } = row;
   const idleMs = Date.now() - Date.parse(lastUsedAt);
-  if (idleMs > SESSION_LAPSES_AFTER_MS) throw signedOut();
+  if (idleMs > LAPSES_AFTER_MS) throw signedOut();
   if (idleMs > NOTE_USE_AFTER_MS) await noteUse(store, id);
   return { id, userId };
 }

@@ -1,12 +1,10 @@
 import type { Services } from '../services';
-import { SESSION_LAPSES_AFTER_MS } from './sessions';
-
-const EVERY_MS = 3_600_000;
+import { lapsedBefore } from './sessions';
 
 /** Ends lapsed sessions, with their push tokens, and forgets addresses that never signed in. */
 export async function sweep({ store, hub }: Services): Promise<void> {
   const now = new Date().toISOString();
-  const lapsed = new Date(Date.now() - SESSION_LAPSES_AFTER_MS).toISOString();
+  const lapsed = lapsedBefore();
   const sessions = await store.write(async (db) => {
     await db
       .deleteFrom('signInCodes')
@@ -17,12 +15,4 @@ export async function sweep({ store, hub }: Services): Promise<void> {
     return db.deleteFrom('sessions').where('lastUsedAt', '<', lapsed).returning('id').execute();
   });
   for (const { id } of sessions) hub.disconnectSession(id);
-}
-
-/** Returns the way to stop. */
-export function sweepHourly(services: Services): () => void {
-  const timer = setInterval(() => {
-    sweep(services).catch((err) => services.log.warn({ err }, 'Could not end lapsed sessions'));
-  }, EVERY_MS);
-  return () => clearInterval(timer);
 }

@@ -4,8 +4,9 @@ import type { Log } from '../log';
 const SMALL_BYTES = 16 * 1024 * 1024;
 const SOON_MS = 250;
 const RETRY_MS = 1000;
-const QUIET_MS = 5 * 60_000;
-const OVERDUE_MS = 20 * 3_600_000;
+const MINUTE_MS = 60_000;
+const QUIET_MS = 5 * MINUTE_MS;
+const OVERDUE_MS = 20 * 60 * MINUTE_MS;
 
 /**
  * Gets erased text out of SQLite's files. `secure_delete` zeroes the rows, but copies stay in the
@@ -14,7 +15,6 @@ const OVERDUE_MS = 20 * 3_600_000;
  */
 export class Scrubber {
   private timer?: NodeJS.Timeout;
-  private owedSince?: number;
   private lastWriteAt = Date.now();
   private logHoldsText = false;
   private closed = false;
@@ -24,13 +24,15 @@ export class Scrubber {
     private readonly exclusively: (work: () => void) => Promise<void>,
     private readonly log: Log,
   ) {
-    if (database.pragma('user_version', { simple: true }) === 1) this.owe();
+    if (this.owedSince() !== undefined) this.scrubSoon();
   }
 
   request(): void {
-    // Committed with the erasure, so that a restart can't forget the debt.
-    this.database.pragma('user_version = 1');
-    this.owe();
+    // Committed with the erasure, so that a restart can neither forget the debt nor renew it.
+    if (this.owedSince() === undefined) {
+      this.database.pragma(`user_version = ${Math.floor(Date.now() / MINUTE_MS)}`);
+    }
+    this.scrubSoon();
   }
 
   noteWrite(): void {
@@ -42,8 +44,16 @@ export class Scrubber {
     await this.run();
   }
 
-  private owe(): void {
-    this.owedSince ??= Date.now();
+  /** The file's header has room for one 32-bit number, which holds the time in minutes. */
+  private owedSince(): number | undefined {
+    return this.readPragma('user_version') * MINUTE_MS || undefined;
+  }
+
+  private readPragma(name: string): number {
+    return Number(this.database.pragma(name, { simple: true }));
+  }
+
+  private scrubSoon(): void {
     if (!this.logHoldsText) this.runIn(SOON_MS);
     this.logHoldsText = true;
   }
@@ -64,22 +74,22 @@ export class Scrubber {
   }
 
   private scrub(): void {
-    if (this.owedSince !== undefined && this.mayCompact(this.owedSince)) {
+    if (this.shouldCompact()) {
       this.database.exec('vacuum');
       this.database.pragma('user_version = 0');
-      this.owedSince = undefined;
       this.logHoldsText = true;
     }
     // The log is busy while a backup reads from it.
-    this.logHoldsText &&= this.database.pragma('wal_checkpoint(truncate)', { simple: true }) === 1;
+    this.logHoldsText &&= this.readPragma('wal_checkpoint(truncate)') === 1;
     if (this.logHoldsText) this.runIn(RETRY_MS);
-    else if (this.owedSince !== undefined) this.runIn(QUIET_MS);
+    else if (this.owedSince() !== undefined) this.runIn(QUIET_MS);
   }
 
-  private mayCompact(owedSince: number): boolean {
-    const read = (name: string): number => Number(this.database.pragma(name, { simple: true }));
+  private shouldCompact(): boolean {
+    const owedSince = this.owedSince();
+    if (owedSince === undefined) return false;
     return (
-      read('page_count') * read('page_size') < SMALL_BYTES ||
+      this.readPragma('page_count') * this.readPragma('page_size') < SMALL_BYTES ||
       Date.now() - this.lastWriteAt >= QUIET_MS ||
       Date.now() - owedSince >= OVERDUE_MS
     );

@@ -2,6 +2,9 @@ import type { Db } from './schema';
 
 export type Work<Result> = (db: Db) => Promise<Result>;
 
+/** Larger jobs go in steps of this size, since on SQLite a write holds up every other request. */
+export const ROWS_PER_WRITE = 500;
+
 /**
  * The only way to the database. Calls don't nest, and work waits on nothing slower than `db`:
  * on SQLite it has the one connection to itself.

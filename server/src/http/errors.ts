@@ -21,6 +21,11 @@ export class ApiError extends Error {
 export const notFound = (): ApiError =>
   new ApiError('not_found', 'There is nothing here, or you have no access to it.');
 
+/** For a `catch`, where a room that was deleted meanwhile leaves nothing to do. */
+export function ignoreNotFound(error: unknown): undefined {
+  if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+}
+
 export const signedOut = (): ApiError =>
   new ApiError('unauthorized', 'The session token is missing, expired or revoked. Sign in again.');
 

@@ -1,4 +1,4 @@
-import { SESSION_LAPSES_AFTER_MS } from '../auth/sessions';
+import { lapsedBefore } from '../auth/sessions';
 import type { Db, PushTokenRow } from '../db/schema';
 import { signedOut } from '../http/errors';
 
@@ -47,6 +47,6 @@ export function listDevices(
     .selectAll('pushTokens')
     .where('pushTokens.userId', 'in', userIds)
     .where('pushTokens.userId', 'not in', blockers)
-    .where('lastUsedAt', '>', new Date(Date.now() - SESSION_LAPSES_AFTER_MS).toISOString())
+    .where('lastUsedAt', '>', lapsedBefore())
     .execute();
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  foldText,
   STATUS_MOVES,
   timeOnAgendaItem,
   type Room,
@@ -85,22 +84,5 @@ export function moveStatus(services: Services, access: Access, move: StatusMove)
     change.announceRoom('room:status');
     await change.addSystemMessage(host.id, { type: 'status_moved', move });
     return toRoom(room);
-  });
-}
-
-/** Every row of the room goes with it, by cascade. */
-export function deleteRoom(
-  services: Services,
-  access: Access,
-  confirmTitle?: string,
-): Promise<void> {
-  return changeRoom(services, { ...access, hostOnly: true }, async (change) => {
-    const { db, room } = change;
-    if (confirmTitle !== undefined && foldText(confirmTitle) !== foldText(room.title)) {
-      throw new ApiError('title_mismatch', "That isn't the room's title. Type it to confirm.");
-    }
-    await db.deleteFrom('rooms').where('id', '=', room.id).execute();
-    services.store.scrub();
-    change.announceDeletion();
   });
 }

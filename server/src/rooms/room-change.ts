@@ -122,8 +122,8 @@ export class RoomChange {
   }
 
   /** For an edit of too many messages to send one by one: clients see the gap and catch up. */
-  skipVersions(count: number): void {
-    this.room.version += count;
+  skipVersion(): void {
+    this.room.version++;
   }
 
   afterCommit(followUp: () => void): void {

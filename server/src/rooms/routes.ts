@@ -4,7 +4,8 @@ import type { Routes } from '../http/routes';
 import { id, roomParams as params, text } from '../http/schemas';
 import { asHost, asMember, readRoom, whileLive } from './access';
 import { editRoom, moveAgenda } from './agenda';
-import { createRoom, deleteRoom, moveStatus } from './lifecycle';
+import { deleteRoom } from './deletion';
+import { createRoom, moveStatus } from './lifecycle';
 import { listRooms } from './list';
 import { roomState } from './state';
 

@@ -1,5 +1,5 @@
 import type { User } from '@meeting/core';
-import { ApiError } from '../http/errors';
+import { ignoreNotFound } from '../http/errors';
 import { changeRoom } from '../rooms/change';
 import type { Services } from '../services';
 import { requireUser } from './queries';
@@ -23,9 +23,7 @@ export async function renameUser(services: Services, userId: string, name: strin
       // Read again, so that two renames at once leave every room with the later name.
       const { displayName } = await requireUser(change.db, userId);
       if (me.name !== displayName) await change.updateParticipant(me.id, { name: displayName });
-    }).catch((error) => {
-      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-    });
+    }).catch(ignoreNotFound);
   }
   return user;
 }
