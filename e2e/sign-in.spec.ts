@@ -66,6 +66,30 @@ test('a code is taken with spaces, a line break and full-width digits', async ({
   await expect(field(page, 'Display name')).toBeVisible();
 });
 
+test('after 30 wrong codes the screen points to the link, which lifts the lock', async ({
+  server,
+  open,
+}) => {
+  const { email } = await server.signIn('Member A');
+  for (let tries = 0; tries < 30; tries++) {
+    if (tries % 5 === 0)
+      await server.signInMail(email, () => server.call('POST', '/auth/code', { body: { email } }));
+    await server.call('POST', '/auth/verify', { body: { email, code: 'wrong' } });
+  }
+  const page = await open(null);
+  const { code, link } = await askForCode(page, server, email);
+  await enterCode(page, code);
+  await expect(alert(page)).toHaveText(/^Too many wrong codes .* Sign in with the link/);
+
+  const mail = await open(null, link);
+  await button(mail, 'Continue').click();
+  await expect(heading(mail, 'Rooms')).toBeVisible();
+  const fresh = await server.signInMail(email, () => button(page, 'Send a new code').click());
+  await expect(page.getByText('A new code is on its way.')).toBeVisible();
+  await enterCode(page, fresh.code);
+  await expect(heading(page, 'Rooms')).toBeVisible();
+});
+
 test('a magic link survives a mail scanner, and works once', async ({ server, open }) => {
   const { email } = await server.signIn('Member A');
   const first = await open(null);
