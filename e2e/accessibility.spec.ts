@@ -67,13 +67,14 @@ test('a host holds a whole meeting by keyboard', async ({ server, open }) => {
   await choose(page, 'End');
   await pressInSheet(page, 'End');
   await expect(composer(page)).toBeDisabled();
-  await choose(page, 'Export');
+  await press(page, 'Export the minutes');
   const saved = page.waitForEvent('download');
   await press(page, 'Share / Save');
   expect((await saved).suggestedFilename()).toMatch(/^Launch review-.*\.md$/);
   await press(page, 'Back');
   await choose(page, 'Delete');
-  await typeInto(page, 'Type “Launch review” to confirm', 'Launch review');
+  await expect(field(page, 'Type “Launch review” to confirm')).toBeFocused();
+  await page.keyboard.type('Launch review');
   await pressInSheet(page, 'Delete');
   await expect(page.getByText('No rooms yet')).toBeVisible();
 });

@@ -80,6 +80,8 @@ test('a stale link says so, and is not offered again', async ({ server, open }) 
   const page = await open(await server.signIn('Member A'), link);
   await button(sheet(page), 'Join').click();
   await expect(alert(page)).toHaveText('Invite no longer valid');
+  await expect(sheet(page)).toContainText('Ask the host for a new invite.');
+  await expect(button(sheet(page), 'Join')).toBeDisabled();
   await confirm(page, 'Cancel');
   await expectNoTrace(page, code);
 });

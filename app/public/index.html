@@ -46,7 +46,8 @@
       * {
         font-synthesis-weight: none;
       }
-      :focus-visible {
+      /* Weighs nothing, so that a control can move its own ring. */
+      :where(:focus-visible) {
         outline: 2px solid var(--focus-ring);
         outline-offset: 2px;
       }

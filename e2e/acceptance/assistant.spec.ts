@@ -32,7 +32,7 @@ test('Assistant consent', async ({ server, open }) => {
   await expect(sheet(page)).toContainText('Processing happens on this device, and nothing leaves');
   await confirm(page, 'Cancel');
   await expect(page.getByText('The assistant is off')).toBeVisible();
-  await button(page, 'Turn on').click();
+  await button(page, 'Enable the assistant').click();
   await confirm(page, 'Enable');
 
   const group = (name) => page.getByRole('group', { name }).getByRole('button');

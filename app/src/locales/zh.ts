@@ -19,6 +19,7 @@ export const zh: Translation = {
     save: '保存',
     undo: '撤销',
     you: '我',
+    deletedUser: '已注销用户',
     listSeparator: '、',
   },
   crash: { title: '应用无法继续运行', body: '你的消息不会丢失。' },
@@ -246,6 +247,7 @@ export const zh: Translation = {
     cleared: '标记已清除。',
     ticked: '行动项已完成。',
     markedBy: '标记人：{{name}}',
+    markedByMe: '标记人：我',
     assignedTo: '行动项 → {{name}}',
     tick: '完成：{{text}}',
     due: '截止：{{date}}',
@@ -405,7 +407,7 @@ export const zh: Translation = {
     deleteAccount: '删除账号',
     deleteTitle: '删除你的账号？',
     deleteBody:
-      '你的邮箱、名称、登录状态、屏蔽列表和消息内容都会被清除。被标记为结论的消息会保留，署名为“Deleted user”。此操作无法撤销。',
+      '你的邮箱、名称、登录状态、屏蔽列表和消息内容都会被清除。被标记为结论的消息会保留，署名为“已注销用户”。此操作无法撤销。',
     deleteRooms: '你主持的以下会议室也会被删除',
   },
 };

@@ -9,15 +9,15 @@ import { RoomHeader } from '@/components/room/RoomHeader';
 import { RoomPane } from '@/components/room/RoomPane';
 import { Timeline, type TimelineHandle } from '@/components/room/Timeline';
 import type { Routes } from '@/config/routes';
+import { useIsGathering } from '@/hooks/useIsGathering';
 import { useLayout } from '@/hooks/useLayout';
-import { useRoom } from '@/hooks/useRoom';
 import { AboveKeyboard } from '@/platform/keyboard';
 import { OUTCOME_FILTERS, type OutcomeFilter } from '@/utils/outcomes';
 
 export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room'>): ReactNode {
   const { hasSidebar, hasPane } = useLayout();
   const focused = useIsFocused();
-  const greeting = useRoom((copy) => copy.timeline.messages.length === 0);
+  const gathering = useIsGathering();
   const timeline = useRef<TimelineHandle>(null);
   const targetId = route.params.message;
   // The address bar can hold anything.
@@ -40,7 +40,7 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
           <Timeline ref={timeline} targetId={targetId} inView={focused && !filter} />
         </FilteredViews>
         <ComposerArea onSent={showSent} />
-        {hasSidebar && greeting && !filter && <View style={styles.belowGreeting} />}
+        {hasSidebar && gathering && !filter && <View style={styles.belowGreeting} />}
       </AboveKeyboard>
       {hasPane && <RoomPane onFilter={setFilter} />}
     </View>

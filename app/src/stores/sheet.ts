@@ -17,6 +17,8 @@ export interface OpenSheet {
   content: ReactNode;
   /** Where a menu opens on a wide screen. */
   at?: Point;
+  /** Holds typed text, which a stray tap beside it must not throw away. */
+  unsaved?: boolean;
 }
 
 // One sheet at a time, owned by no list row: it outlives scrolling, and iOS can't swap two modals.
@@ -26,6 +28,10 @@ let opened = 0;
 
 export function openSheet(content: ReactNode, at?: Point): void {
   useSheet.setState({ sheet: { id: ++opened, content, at } });
+}
+
+export function markSheetUnsaved(unsaved: boolean): void {
+  useSheet.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, unsaved } }));
 }
 
 export function closeSheet(): void {

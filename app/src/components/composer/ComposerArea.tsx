@@ -14,15 +14,15 @@ export function ComposerArea({ onSent }: { onSent: () => void }): ReactNode {
   const roomId = useRoomId();
   const readOnly = useReadOnlyReason();
   // One at a time, so that a long queue's notices can't crowd the room out.
-  const discarded = useSync((state) =>
-    state.discarded.find((message) => message.roomId === roomId),
+  const [discarded, ...others] = useSync((state) => state.discarded).filter(
+    (message) => message.roomId === roomId,
   );
   const { bottom } = useSafeAreaInsets();
   return (
     <ReadingColumn style={[styles.area, { paddingBottom: bottom + 12 }]}>
       {/* With large text the notices scroll, and the composer stays on screen. */}
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        {discarded && <DiscardNotice discarded={discarded} />}
+        {discarded && <DiscardNotice discarded={discarded} others={others.length} />}
         {readOnly ? <ReadOnlyNotice reason={readOnly} /> : <ActivityLine />}
       </ScrollView>
       <Composer onSent={onSent} />

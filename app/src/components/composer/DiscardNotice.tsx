@@ -7,11 +7,13 @@ import type { DiscardedMessage } from '@/sync/state';
 
 interface Props {
   discarded: DiscardedMessage;
+  /** How many more wait behind this one. */
+  others?: number;
   /** With no room to hold a draft, the text can only be copied. */
   roomIsGone?: boolean;
 }
 
-export function DiscardNotice({ discarded, roomIsGone }: Props): ReactNode {
+export function DiscardNotice({ discarded, others = 0, roomIsGone }: Props): ReactNode {
   const { t } = useTranslation();
   const { localId, roomId, body, cause } = discarded;
   const copy = useCopy();
@@ -21,9 +23,10 @@ export function DiscardNotice({ discarded, roomIsGone }: Props): ReactNode {
     sync.saveDraft(roomId, draft ? `${draft}\n\n${body}` : body);
     dismiss();
   };
+  const text = t('message.discarded', { cause: t(`errors.${cause}`, { detail: '' }) });
   return (
     <Notice
-      text={t('message.discarded', { cause: t(`errors.${cause}`, { detail: '' }) })}
+      text={others > 0 ? `${text} ${t('message.moreDiscarded', { count: others })}` : text}
       quote={body}
     >
       <Button variant="plain" colour="quiet" label={t('common.dismiss')} onPress={dismiss} />

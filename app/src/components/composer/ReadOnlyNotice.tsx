@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,11 +8,12 @@ import { useTask } from '@/hooks/useTask';
 import { sync } from '@/stores/sync';
 import { SIZE, scaled } from '@/theme';
 
-/** Says why the composer is off, and offers the host the way back. */
+/** Says why the composer is off, and offers the minutes and the host's way back. */
 export function ReadOnlyNotice({ reason }: { reason: string }): ReactNode {
   const { t } = useTranslation();
   const { id, status } = useRoom((copy) => copy.room);
   const isHost = useIsHost();
+  const navigation = useNavigation();
   const task = useTask();
   const move = status === 'paused' ? 'resume' : 'reopen';
   return (
@@ -19,6 +21,14 @@ export function ReadOnlyNotice({ reason }: { reason: string }): ReactNode {
       <Text variant="small" colour={task.error ? 'danger' : 'quiet'} style={styles.reason}>
         {task.error ?? reason}
       </Text>
+      {status === 'ended' && (
+        <Button
+          variant="plain"
+          colour="action"
+          label={t('export.offer')}
+          onPress={() => navigation.navigate('Export', { roomId: id })}
+        />
+      )}
       {isHost && (
         <Button
           variant="plain"

@@ -1,7 +1,7 @@
 import { REPORT_REASONS, type Message, type ReportReason } from '@meeting/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Choice, ErrorText, Field } from '@/components/controls';
+import { Button, Choice, ErrorText, Field, Hint } from '@/components/controls';
 import { Sheet } from '@/components/sheet';
 import { useTask } from '@/hooks/useTask';
 import { useTextField } from '@/hooks/useTextField';
@@ -32,7 +32,7 @@ export function ReportSheet({ message }: { message: Message }): ReactNode {
   };
 
   return (
-    <Sheet title={t('report.title')} quote={message.body}>
+    <Sheet title={t('report.title')} quote={message.body} unsaved={note.value !== ''}>
       <Choice
         label={t('report.reason')}
         options={REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
@@ -41,6 +41,7 @@ export function ReportSheet({ message }: { message: Message }): ReactNode {
         error={tried && !reason ? t('report.reasonProblem') : null}
       />
       <Field label={t('report.note')} multiline numberOfLines={3} {...note} />
+      <Hint>{t('report.readBy')}</Hint>
       <ErrorText>{task.error}</ErrorText>
       <Button variant="main" label={t('report.send')} busy={task.busy} onPress={submit} />
     </Sheet>

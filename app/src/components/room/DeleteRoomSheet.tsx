@@ -1,10 +1,12 @@
 import { foldText } from '@meeting/core';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Field } from '@/components/controls';
 import { Confirm } from '@/components/sheet';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useRoom } from '@/hooks/useRoom';
+import { hasKeyboard } from '@/platform/keys';
 import { sync } from '@/stores/sync';
 
 export function DeleteRoomSheet(): ReactNode {
@@ -12,6 +14,11 @@ export function DeleteRoomSheet(): ReactNode {
   const { id, title } = useRoom((copy) => copy.room);
   const goTo = useGoTo();
   const [typed, setTyped] = useState('');
+  const field = useRef<TextInput>(null);
+  // `autoFocus` comes too early: the menu, as it closes, hands the focus back to its button.
+  useEffect(() => {
+    if (hasKeyboard()) field.current?.focus();
+  }, []);
   return (
     <Confirm
       danger
@@ -22,6 +29,7 @@ export function DeleteRoomSheet(): ReactNode {
       onConfirm={() => sync.deleteRoom(id, typed).then(goTo.rooms)}
     >
       <Field
+        ref={field}
         label={t('room.deleteField', { title })}
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,7 +9,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useIsHost, useRoomId } from '@/hooks/useRoom';
 import { SIZE } from '@/theme';
 
-/** What a room shows until something happens in it. */
+/** What a room shows while people gather. */
 export function Greeting(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -56,7 +56,7 @@ export function RoomMenu(): ReactNode {
           />
           {status !== 'ended' && (
             <MenuItem
-              icon="stop-outline"
+              icon="stop-circle-outline"
               label={t('moves.end')}
               onPress={() => openSheet(<EndRoomSheet />)}
             />

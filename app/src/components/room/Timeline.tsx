@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Spinner } from '@/components/controls';
+import { useIsGathering } from '@/hooks/useIsGathering';
 import { useReadingPlace } from '@/hooks/useReadingPlace';
 import { useRoom, useRoomId } from '@/hooks/useRoom';
 import { useSync } from '@/stores/sync';
@@ -39,9 +40,10 @@ export function Timeline({ ref, targetId, inView }: Props): ReactNode {
   const { t } = useTranslation();
   const list = useRef<LegendListRef>(null);
   const place = useReadingPlace(targetId, inView);
-  const { stretch, anchor } = place;
+  const { stretch, anchor, openedAt } = place;
   const { messages, hasEarlier, hasLater } = stretch;
   const pending = usePendingMessages();
+  const gathering = useIsGathering();
 
   // Scrolling waits for the next render, when a message just sent has its row.
   const [skips, setSkips] = useState(0);
@@ -56,12 +58,12 @@ export function Timeline({ ref, targetId, inView }: Props): ReactNode {
 
   const rows = timelineRows(hasLater ? messages : [...messages, ...pending], hasEarlier, anchor);
   if (place.waiting) return <Spinner />;
-  if (rows.length === 0) return <Greeting />;
+  if (gathering) return <Greeting />;
 
   return (
     <View role="region" aria-label={t('room.messages')} style={styles.timeline}>
       <TimelineList
-        key={anchor && anchor.shownAs + anchor.id}
+        key={openedAt && openedAt.shownAs + openedAt.id}
         list={list}
         rows={rows}
         place={place}

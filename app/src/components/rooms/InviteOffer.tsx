@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasCode } from '@/api/errors';
 import { parseServerUrl } from '@/config/serverUrl';
 import { Confirm, Sheet } from '@/components/sheet';
 import { HandOverButton } from '@/components/signIn/HandOverButton';
@@ -20,22 +21,30 @@ export function InviteOffer({ invite }: { invite: SecretLink }): ReactNode {
     ({ serverUrl }) => server !== null && parseServerUrl(server) !== serverUrl,
   );
   const answeredInOtherTab = useLinks((links) => links.invite === null);
+  const [stale, setStale] = useState(false);
 
   useEffect(() => () => forgetInvite(invite), [invite]);
   useEffect(() => {
     if (answeredInOtherTab) closeSheet();
   }, [answeredInOtherTab]);
 
+  const join = (): Promise<void> =>
+    sync.joinRoom(secret).then(goTo.room, (error: unknown) => {
+      setStale(hasCode(error, 'invite_invalid'));
+      throw error;
+    });
+
   if (elsewhere)
     return <Sheet title={t('join.title')} body={t('join.otherServer', { server: server ?? '' })} />;
   return (
     <Confirm
       title={t('join.title')}
-      body={t('join.body')}
+      body={stale ? t('join.askAgain') : t('join.body')}
       label={t('join.action')}
-      onConfirm={() => sync.joinRoom(secret).then(goTo.room)}
+      disabled={stale}
+      onConfirm={join}
     >
-      <HandOverButton inviteCode={secret} />
+      {!stale && <HandOverButton inviteCode={secret} />}
     </Confirm>
   );
 }

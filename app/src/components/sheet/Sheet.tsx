@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row, Text } from '@/components/controls';
-import { closeSheet } from '@/stores/sheet';
+import { closeSheet, markSheetUnsaved } from '@/stores/sheet';
 
 /** The element that names the open dialog. */
 export const SHEET_TITLE_ID = 'sheet-title';
@@ -12,11 +12,14 @@ interface Props {
   body?: string;
   /** The message that the sheet is about. */
   quote?: string;
+  /** True while it holds typed text. */
+  unsaved?: boolean;
   children?: ReactNode;
 }
 
-export function Sheet({ title, body, quote, children }: Props): ReactNode {
+export function Sheet({ title, body, quote, unsaved = false, children }: Props): ReactNode {
   const { t } = useTranslation();
+  useEffect(() => markSheetUnsaved(unsaved), [unsaved]);
   return (
     <Column gap={20} style={styles.sheet}>
       <Column gap={4}>

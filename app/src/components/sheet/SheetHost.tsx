@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
+import { Keyboard, Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SlideIn } from '@/components/frame/SlideIn';
 import { useLayout } from '@/hooks/useLayout';
@@ -10,16 +10,18 @@ import { Backdrop } from './Backdrop';
 import { SHEET_TITLE_ID } from './Sheet';
 
 const MARGIN = 8;
+/** Keeps a menu off the button that opened it. */
+const CLEARANCE = 16;
 
 /** Opens towards the middle of the window, where there is room. */
 function beside({ x, y }: Point, width: number, height: number): ViewStyle {
   const left = Math.max(MARGIN, x < width / 2 ? x : x - SIZE.sidebar);
-  const side = y < height / 2 ? { top: y } : { bottom: height - y };
-  const maxHeight = Math.max(y, height - y) - MARGIN;
+  const side = y < height / 2 ? { top: y + CLEARANCE } : { bottom: height - y };
+  const maxHeight = Math.max(y, height - y) - MARGIN - CLEARANCE;
   return { position: 'absolute', width: SIZE.sidebar, left, ...side, maxHeight };
 }
 
-function SheetFrame({ content, at }: OpenSheet): ReactNode {
+function SheetFrame({ content, at, unsaved }: OpenSheet): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -40,7 +42,7 @@ function SheetFrame({ content, at }: OpenSheet): ReactNode {
       >
         <SheetScrollView keyboardShouldPersistTaps="handled">{content}</SheetScrollView>
       </SlideIn>
-      <Backdrop onPress={closeSheet} />
+      <Backdrop onPress={unsaved ? Keyboard.dismiss : closeSheet} />
     </AboveKeyboard>
   );
 }
@@ -65,7 +67,7 @@ export function SheetHost(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ scrim, canvas, line }) => ({
+const useStyles = themedStyles(({ scrim, canvas, outline }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   scrim: { backgroundColor: scrim },
@@ -74,7 +76,7 @@ const useStyles = themedStyles(({ scrim, canvas, line }) => ({
   dialog: {
     width: SIZE.form + 60,
     borderWidth: 1,
-    borderColor: line,
+    borderColor: outline,
     borderRadius: RADIUS.panel,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.25)',
   },

@@ -9,6 +9,8 @@ export function HandOverButton({ inviteCode }: { inviteCode: string }): ReactNod
   return (
     <Button
       variant="plain"
+      colour="action"
+      icon="phone-portrait-outline"
       label={t('join.openInApp')}
       onPress={() => openInPhoneApp?.(inviteCode)}
     />
