@@ -57,6 +57,10 @@ export class Daemon {
     return code;
   }
 
+  signal(signal: NodeJS.Signals) {
+    this.child?.kill(signal);
+  }
+
   async restart(signal?: NodeJS.Signals) {
     await this.stop(signal);
     await this.start();

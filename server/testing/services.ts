@@ -15,6 +15,7 @@ export interface Service {
   start(): Promise<void>;
   stop(signal?: NodeJS.Signals): Promise<unknown>;
   restart(signal?: NodeJS.Signals): Promise<void>;
+  signal(signal: NodeJS.Signals): void;
   /** Stops it and deletes its files. */
   dispose(): Promise<void>;
 }
@@ -50,7 +51,9 @@ async function startService(daemon: Daemon, url: string, dir: string): Promise<S
     start: () => daemon.start(),
     stop: (signal) => daemon.stop(signal),
     restart: (signal) => daemon.restart(signal),
+    signal: (signal) => daemon.signal(signal),
     async dispose() {
+      daemon.signal('SIGCONT');
       await daemon.stop();
       await rm(dir, { recursive: true, force: true });
     },

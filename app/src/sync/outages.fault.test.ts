@@ -2,10 +2,16 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { meeting, must, type Meeting } from '../../../server/testing';
+import { meeting, must, times, until, type Meeting } from '../../../server/testing';
 import { startPostgres, startRedis, type Service } from '../../../server/testing/services';
-import { ownServerProcess, PATIENCE_MS, startLoad } from '../../testing/sync/load';
+import {
+  expectBoundedMemory,
+  ownServerProcess,
+  PATIENCE_MS,
+  startLoad,
+} from '../../testing/sync/load';
 
 async function own(starting: Promise<Service>) {
   const service = await starting;
@@ -13,32 +19,44 @@ async function own(starting: Promise<Service>) {
   return service;
 }
 
-async function expectPostRefused({ host, path }: Meeting) {
-  const answer = await host.call('POST', `${path}/messages`, { id: randomUUID(), body: 'Refused' });
-  must(answer, 503, 'unavailable');
+/** Posts 32 MB, four times what the server may grow by, and expects one answer to them all. */
+async function flood({ host, path }: Meeting, status: number, error?: string) {
+  const body = '😀'.repeat(8000);
+  for (let round = 0; round < 40; round++) {
+    await times(25, async () =>
+      must(await host.call('POST', `${path}/messages`, { id: randomUUID(), body }), status, error),
+    );
+  }
 }
 
 describe('a meeting under load outlasts', { timeout: 3 * PATIENCE_MS }, () => {
   test('a PostgreSQL restart', async () => {
     const postgres = await own(startPostgres());
-    const load = await startLoad(await ownServerProcess({ DATABASE_URL: postgres.url }));
+    const server = await ownServerProcess({ DATABASE_URL: postgres.url });
+    const load = await startLoad(server);
 
     await postgres.stop();
     await load.setback();
-    await expectPostRefused(load.room);
+    await expectBoundedMemory(server, () => flood(load.room, 503, 'unavailable'));
     await postgres.start();
 
     await load.expectRecovery('unavailable');
   });
 
-  test('a Redis restart, on two servers', async () => {
+  test.each<[string, (redis: Service) => unknown, (redis: Service) => unknown]>([
+    ['restarts', (redis) => redis.stop('SIGKILL'), (redis) => redis.start()],
+    ['hangs', (redis) => redis.signal('SIGSTOP'), (redis) => redis.signal('SIGCONT')],
+  ])('a Redis that %s, on two servers', async (_, fail, mend) => {
     const [postgres, redis] = await Promise.all([own(startPostgres()), own(startRedis())]);
     const env = { DATABASE_URL: postgres.url, REDIS_URL: redis.url };
-    const load = await startLoad(await ownServerProcess(env), await ownServerProcess(env));
+    const server = await ownServerProcess(env);
+    const load = await startLoad(server, await ownServerProcess(env));
+    const busy = await meeting(server, 0);
 
-    await redis.stop('SIGKILL');
+    await fail(redis);
+    await expectBoundedMemory(server, () => flood(busy, 201));
     await load.progress();
-    await redis.start();
+    await mend(redis);
 
     await load.expectRecovery();
   });
@@ -52,7 +70,7 @@ describe('a meeting under load outlasts', { timeout: 3 * PATIENCE_MS }, () => {
 
     limitFiles('0');
     await load.setback();
-    await expectPostRefused(load.room);
+    await expectBoundedMemory(server, () => flood(load.room, 503, 'unavailable'));
     must(await load.room.host.call('GET', load.room.path), 200);
     limitFiles('unlimited');
 
@@ -60,7 +78,8 @@ describe('a meeting under load outlasts', { timeout: 3 * PATIENCE_MS }, () => {
   });
 
   test('a mail server that hangs', async () => {
-    const silent = createServer((socket) => socket.on('error', () => undefined));
+    const silent = createServer((socket) => socket.on('error', () => undefined).resume());
+    const waiting = promisify(silent.getConnections.bind(silent));
     await once(silent.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => void silent.close());
     const server = await ownServerProcess();
@@ -70,10 +89,15 @@ describe('a meeting under load outlasts', { timeout: 3 * PATIENCE_MS }, () => {
     server.env.MAIL_FROM = 'meet@example.test';
     await server.restart();
 
-    const asking = server.call('POST', '/auth/code', { body: { email: 'late@example.test' } });
-    await once(silent, 'connection');
-    await load.progress();
-    must(await asking, 503, 'unavailable');
+    await expectBoundedMemory(server, async () => {
+      const asking = times(200, (n) =>
+        server.call('POST', '/auth/code', { body: { email: `late${n}@example.test` } }),
+      );
+      await once(silent, 'connection');
+      await load.progress();
+      for (const answer of await asking) must(answer, 503, 'unavailable');
+    });
+    await until('every connection for mail is closed', async () => (await waiting()) === 0);
 
     await load.expectRecovery('offline', 'unavailable');
   });
@@ -92,10 +116,11 @@ describe('a meeting under load outlasts', { timeout: 3 * PATIENCE_MS }, () => {
 
     const isPresent = () =>
       watcher.heard.findLast(({ present }) => present).present.includes(member.id);
-    const post = () => room.say(room.host, '😀'.repeat(4000));
-    for (let n = 0; n < 120 && isPresent(); n++)
-      await Promise.all(Array.from({ length: 25 }, post));
-    await expect.poll(isPresent, { timeout: 10_000 }).toBe(false);
+    await expectBoundedMemory(server, async () => {
+      // The system's own buffers take the first few megabytes.
+      for (let floods = 0; floods < 3 && isPresent(); floods++) await flood(room, 201);
+      await expect.poll(isPresent, { timeout: 10_000 }).toBe(false);
+    });
     expect(watcher.socket.connected).toBe(true);
 
     await load.expectRecovery();

@@ -6,22 +6,32 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { buildServer } from '../../../scripts/build/server';
 import { ROOT } from '../../../scripts/lib/paths';
 import { agentOn, meeting, until } from '../../../server/testing';
-import { startServerProcess, type ServerProcess } from '../../../server/testing/process';
+import { startProbedServer, type ProbedServer } from '../../../server/testing/probed';
+import type { ServerProcess } from '../../../server/testing/process';
 import { bodiesOf, openTab, type Tab } from './tab';
 import { expectInStep, fetchTruth } from './truth';
 
 export const PATIENCE_MS = 60_000;
 const PAUSE_MS = 100;
 const MOST_UNSENT = 3;
+const MOST_GROWTH_BYTES = 8_000_000;
 
 /** The real command, for the current test alone. Bundled, it starts faster than from source. */
 export async function ownServerProcess(env?: Record<string, string>) {
   const command = join(ROOT, '.cache', `cli-${randomUUID()}.js`);
   await buildServer(command);
   onTestFinished(() => rm(command));
-  const server = await startServerProcess({ args: [command], env });
+  const server = await startProbedServer(command, env);
   onTestFinished(() => server.dispose(), PATIENCE_MS);
   return server;
+}
+
+/** Does the work, after which the server may hold little more than it did before. */
+export async function expectBoundedMemory(server: ProbedServer, work: () => Promise<unknown>) {
+  const before = await server.liveBytes();
+  await work();
+  const growth = async () => (await server.liveBytes()) - before;
+  await expect.poll(growth, { timeout: 20_000, interval: 500 }).toBeLessThan(MOST_GROWTH_BYTES);
 }
 
 async function tabOn(server: ServerProcess, email: string, roomId: string) {

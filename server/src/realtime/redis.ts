@@ -33,6 +33,8 @@ export async function connectRedis(url: string, log: Log): Promise<RedisLink> {
       enableOfflineQueue: false,
       maxRetriesPerRequest: 0,
       commandTimeout: 1000,
+      // A Redis that hangs counts as away, or every request would wait out that timeout.
+      socketTimeout: 2000,
       retryStrategy: () => 250,
     });
   const [commands, subscriber] = [open(), open()];
