@@ -27,6 +27,8 @@ test('Markdown export', async ({ server, open }) => {
   );
   expect(text).toContain('**Host** [Decision]');
   expect(text).toContain('**Member 1** [Action → Member 1, due 2027-03-06]');
-  expect(text).toContain('## Decisions\n\n- We ship on Friday. — Host (Scope)\n');
+  expect(text).toContain(
+    '## Decisions\n\n- We ship on Friday. — Host, confirmed by Member 1 (Scope)\n',
+  );
   expect(text).toContain('## Action items\n\n- [ ] Draft the notes. → Member 1, due 2027-03-06\n');
 });

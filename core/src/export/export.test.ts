@@ -33,7 +33,7 @@ const person = (id, name, more = {}) => ({
   invited: false,
   ...more,
 });
-const decision = { type: 'decision', summary: null };
+const decision = { type: 'decision', summary: null, markedBy: 'host' };
 const action = { type: 'action', assigneeParticipantId: 'a', dueDate: '2027-03-06', done: false };
 
 function exportOf(said, more = {}) {
@@ -143,6 +143,11 @@ describe('the transcript', () => {
     expect(markdown).toContain(`${day} (times in ${timeZone})`);
     expect(markdown).toContain(`${time} **Host** [Action → Member A, due 2027-03-06]`);
     expect(markdown).toContain('- [ ] Write the notes → Member A, due 2027-03-06');
+  });
+
+  test("says who made a decision of someone else's words", () => {
+    const markdown = exportOf([{ body: 'Ship Friday', participantId: 'bot', outcome: decision }]);
+    expect(markdown).toContain('- Ship Friday — Planner Bot, confirmed by Host (Scope)\n');
   });
 
   test('keeps its outline whatever a message leaves open', () => {

@@ -74,7 +74,9 @@ export function transcriptWriter(meeting: Meeting): TranscriptWriter {
       return `- [${outcome.done ? 'x' : ' '}] ${text} ${assignment(outcome)}\n`;
     }
     const item = items.get(agendaItemId);
-    return `- ${text} — ${nameOf(participantId)}${item ? ` (${plainLine(item.title)})` : ''}\n`;
+    const marker =
+      outcome.markedBy === participantId ? '' : `, confirmed by ${nameOf(outcome.markedBy)}`;
+    return `- ${text} — ${nameOf(participantId)}${marker}${item ? ` (${plainLine(item.title)})` : ''}\n`;
   }
 
   function* outcomeSection(heading: string, marked: MarkedMessage[]): Iterable<string> {
