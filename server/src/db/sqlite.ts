@@ -10,8 +10,8 @@ import type { Store, Work } from './store';
 
 export const databaseFile = (dataDir: string): string => join(dataDir, 'meetings.db');
 
-/** About 1,000 pages of the log, which is when SQLite itself would fold it into the database. */
-const WRITES_PER_CHECKPOINT = 200;
+/** At one message each, about the 1,000 pages at which SQLite would checkpoint by default. */
+const COMMITS_PER_CHECKPOINT = 200;
 
 export async function openSqlite(file: string, log: Log): Promise<Store> {
   const database = new Sqlite(file, { timeout: 1000 });
@@ -20,7 +20,7 @@ export async function openSqlite(file: string, log: Log): Promise<Store> {
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
-    // Only for writes far larger than usual: see `checkpoint`.
+    // Only reached when commits are large: see `checkpoint`.
     database.pragma('wal_autocheckpoint = 4000');
     // Kysely runs SQLite's migrations outside a transaction, where a crash would leave half of one.
     database.exec('begin immediate');
@@ -45,7 +45,7 @@ class SqliteStore implements Store {
   private readonly scrubber: Scrubber;
   private readonly statements: Record<'begin' | 'commit' | 'save' | 'undo' | 'release', Statement>;
   private waiting: WaitingWrite[] = [];
-  private writesInLog = 0;
+  private commits = 0;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -101,10 +101,7 @@ class SqliteStore implements Store {
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }
-    this.writesInLog += batch.length;
-    if (this.writesInLog < WRITES_PER_CHECKPOINT) return;
-    this.writesInLog = 0;
-    setImmediate(() => this.checkpoint());
+    if (++this.commits % COMMITS_PER_CHECKPOINT === 0) setImmediate(() => this.checkpoint());
   }
 
   /** SQLite would do this inside a commit, and hold up its answers. Here they have already left. */
