@@ -17,11 +17,11 @@ import {
   seedNotes,
   send,
   timeline,
+  unreadLine,
 } from './support/room';
 
 const LONG = Array.from({ length: 60 }, (_, line) => `Line ${line + 1} of a long one`).join('\n');
 
-const unreadLine = (page: Page) => timeline(page).getByText('New', { exact: true });
 const shown = (page: Page, number: number) => message(page, note(number));
 
 /** A room of numbered notes from its host, which the reader has read up to `read`. */
@@ -129,7 +129,7 @@ test.describe('coming back', () => {
     const { room, reader, path } = await roomOfNotes(server, 50);
     const [atEnd, inHistory] = await Promise.all([open(reader, path), open(reader, path)]);
     await expect(shown(atEnd, 50)).toBeInViewport();
-    await scrollToNote(inHistory, 25, -400);
+    await scrollToNote(inHistory, 25);
     const reading = await messageInView(inHistory);
     for (const page of [atEnd, inHistory]) await goOffline(page);
     await seedNotes(room, room.host, 510, 51);
@@ -146,7 +146,7 @@ test.describe('coming back', () => {
   test('from another screen finds the list unmoved', async ({ server, open }) => {
     const { reader, path } = await roomOfNotes(server, 50);
     const page = await open(reader, path);
-    await scrollToNote(page, 25, -400);
+    await scrollToNote(page, 25);
     const reading = await messageInView(page);
     const top = await restingTop(reading);
     await chooseInRoomMenu(page, 'Participants');
@@ -186,7 +186,7 @@ test.describe('the end of the list', () => {
   test('is left alone while I read further up, with a menu open', async ({ server, open }) => {
     const { room, reader, notes, path } = await roomOfNotes(server, 200);
     const page = await open(reader, path);
-    await scrollToNote(page, 40, -600);
+    await scrollToNote(page, 40);
     await expect(latestButton(page)).toHaveText(/Latest/);
     await shown(page, 40).click({ button: 'right' });
     const reading = page.getByTestId('message').filter({ hasText: note(40) });
@@ -207,7 +207,7 @@ test.describe('paging', () => {
     const { reader, path } = await roomOfNotes(server, 110);
     const page = await open(reader, path);
     await page.route('**/messages?*', (route) => route.abort());
-    await scrollToNote(page, 61, -2000);
+    await scrollToNote(page, 61);
     await expect(timeline(page).getByText('No connection')).toBeVisible();
     const top = await restingTop(shown(page, 62));
 
@@ -216,8 +216,16 @@ test.describe('paging', () => {
     await release();
     await expect(timeline(page).getByText('No connection')).toBeHidden();
     expect(await restingTop(shown(page, 62))).toBe(top);
-    await scrollToNote(page, 1, -2000);
+    await scrollToNote(page, 1);
     await expect(timeline(page).getByText('Today')).toHaveCount(1);
+  });
+
+  test('back follows one jump to the very top', async ({ server, open }) => {
+    const { reader, path } = await roomOfNotes(server, 110);
+    const page = await open(reader, path);
+    await restingTop(shown(page, 110));
+    await scrollTimeline(page, -20_000);
+    await expect(shown(page, 60)).toBeAttached();
   });
 
   test('on moves nothing, even as it joins the newest messages', async ({ server, open }) => {
@@ -235,7 +243,7 @@ test.describe('paging', () => {
     await release();
     expect(await restingTop(reading)).toBe(top);
     await room.say(room.host, note(111));
-    await scrollToNote(page, 111, 2000);
+    await scrollToNote(page, 111);
     await room.say(room.host, note(112));
     await expect(shown(page, 112)).toBeInViewport({ ratio: 1 });
   });

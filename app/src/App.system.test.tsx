@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { requestPermissionsAsync, setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Socket } from 'socket.io-client';
-import { api } from '@/stores/session';
+import { INVITE_KEY } from '@/stores/links';
+import { api, signOut } from '@/stores/session';
 import { useSync } from '@/stores/sync';
 import { handOverLink } from '@/utils/secretLink';
 import { must } from '../../server/testing/client';
@@ -12,7 +14,16 @@ import { launchApp, launchInto, seeRoom } from '../testing/phone/app';
 import { pushVendorForFile } from '../testing/phone/pushVendor';
 import { memberOfRoom, serverForFile, signUp } from '../testing/phone/server';
 import { PUSH_TOKEN, onAndroid, system } from '../testing/phone/system';
-import { eventually, find, goBack, see, seeNo, shareExport, tap } from '../testing/phone/user';
+import {
+  eventually,
+  fill,
+  find,
+  goBack,
+  see,
+  seeNo,
+  shareExport,
+  tap,
+} from '../testing/phone/user';
 
 const server = serverForFile();
 
@@ -65,6 +76,30 @@ describe('links', () => {
     expect((await other.state()).participants).toHaveLength(1);
     await tap('Join');
     await seeRoom('Budget');
+  });
+
+  test('a link that names another server withdraws the code step, so no code goes there', async () => {
+    launchApp();
+    await fill('Server address', server.url);
+    await fill('E-mail address', 'guest@example.test');
+    await tap('Send code');
+    await eventually(() => screen.getByLabelText('Code'));
+
+    system.openLink(handOverLink('http://127.0.0.1:1', 'ABCD-ABCD-ABCD-ABCD'));
+    await find('button', 'Send code');
+    expect(screen.queryByLabelText('Code')).toBeNull();
+  });
+
+  test('an invite left unanswered is not offered to whoever signs in next', async () => {
+    const room = await memberOfRoom(server);
+    await launchInto(room);
+    system.openLink(handOverLink(server.url, room.code));
+    await see('You’re invited to a room');
+    await signOut();
+
+    await find('heading', 'Sign in');
+    await seeNo(/^You have an invite/);
+    expect(await AsyncStorage.getItem(INVITE_KEY)).not.toContain(room.code);
   });
 
   test('a link to a room starts the app in it, with Rooms behind', async () => {

@@ -12,7 +12,7 @@ for (const [way, { device, press, openMenu }] of Object.entries(HANDS)) {
 
       await openMenu(message(page, note(3)));
       await press(button(sheet(page), 'Mark decision'));
-      await expect(message(page, note(3))).toContainText('Decisionmarked by Host');
+      await expect(message(page, note(3))).toContainText('Decisionmarked by you');
       await press(filterTab(page, 'Decisions 1'));
 
       await expect(page.getByRole('article')).toHaveText([/Note 3\./]);

@@ -1,5 +1,6 @@
 import { expect, type BrowserContextOptions, type Locator, type Page } from '@playwright/test';
 import { PHONE } from './browser';
+import { button, message } from './room';
 
 /** A filter chip, whatever its count. */
 export const filterTab = (page: Page, name: string) =>
@@ -12,6 +13,11 @@ export const pane = (page: Page) => page.getByRole('complementary');
 export const toast = (page: Page) => page.getByTestId('toast');
 
 export const chip = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+
+export async function chooseInMessageMenu(page: Page, text: string, entry: string) {
+  await message(page, text).click({ button: 'right' });
+  await button(sheet(page), entry).click();
+}
 
 /** Holds a finger on a message until its menu opens. */
 export async function longPress(target: Locator) {
@@ -49,7 +55,7 @@ export async function pressByKeyboard(target: Locator, key = 'Enter') {
 interface Hands {
   device: BrowserContextOptions;
   press(target: Locator): Promise<void>;
-  openMenu(message: Locator): Promise<void>;
+  openMenu(row: Locator): Promise<void>;
 }
 
 /** The three ways to work the app. */
@@ -57,12 +63,12 @@ export const HANDS: Record<string, Hands> = {
   mouse: {
     device: {},
     press: (target) => target.click(),
-    openMenu: (message) => message.click({ button: 'right' }),
+    openMenu: (row) => row.click({ button: 'right' }),
   },
   touch: { device: PHONE, press: (target) => target.tap(), openMenu: longPress },
   keyboard: {
     device: {},
     press: pressByKeyboard,
-    openMenu: (message) => pressByKeyboard(message, 'Shift+F10'),
+    openMenu: (row) => pressByKeyboard(row, 'Shift+F10'),
   },
 };

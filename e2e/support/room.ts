@@ -11,6 +11,8 @@ export const composer = (page: Page) => page.getByRole('textbox', { name: 'Messa
 
 export const timeline = (page: Page) => page.getByRole('region', { name: 'Messages' });
 
+export const unreadLine = (page: Page) => timeline(page).getByText('New', { exact: true });
+
 /** The messages on screen that hold this text, under any filter. */
 export const message = (page: Page, text: Text) =>
   page.getByRole('article').filter({ hasText: text });
@@ -82,13 +84,26 @@ export async function storedBodies(room: Meeting) {
   return messages.filter(({ kind }) => kind === 'text').map(({ body }) => body);
 }
 
-/** On a busy machine a turn of the wheel can land late and overshoot, so it may turn back. */
-export async function scrollToNote(page: Page, number: number, step: number) {
+/** How far a note is below the middle of the window: exactly if it is drawn, otherwise by guess. */
+const distanceToNote = (page: Page, number: number) =>
+  page.getByRole('article').evaluateAll((rows, wanted) => {
+    const notes = rows.flatMap((row) => {
+      const found = /Note (\d+)\./.exec(row.textContent);
+      const below = row.getBoundingClientRect().top - innerHeight / 2;
+      return found ? [{ away: wanted - Number(found[1]), below }] : [];
+    });
+    const [nearest] = notes.sort((one, other) => Math.abs(one.away) - Math.abs(other.away));
+    return { distance: nearest.below + nearest.away * 60, isExact: nearest.away === 0 };
+  }, number);
+
+/** Turns the wheel until a note rests as near the middle as the list allows. */
+export async function scrollToNote(page: Page, number: number) {
   await expect(async () => {
-    const texts = await page.getByRole('article').allTextContents();
-    const drawn = texts.flatMap((text) => /Note (\d+)\./.exec(text)?.slice(1).map(Number) ?? []);
-    const passed = drawn.length > 0 && drawn.every((other) => (other - number) * step > 0);
-    await scrollTimeline(page, passed ? -step : step);
-    await expect(message(page, note(number))).toBeInViewport({ timeout: 150 });
-  }).toPass({ intervals: [0] });
+    const { distance, isExact } = await distanceToNote(page, number);
+    await scrollTimeline(page, distance);
+    expect(isExact).toBe(true);
+    await expect(message(page, note(number))).toBeInViewport({ timeout: 1000 });
+    await restingTop(message(page, note(number)));
+    await expect(message(page, note(number))).toBeInViewport({ timeout: 1000 });
+  }).toPass({ intervals: [100] });
 }

@@ -3,12 +3,19 @@ import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { sync, useSync } from '@/stores/sync';
 import { quietly } from '@/sync/quietly';
 import { holds, isLoaded, unreadAnchor } from '@/sync/reducers/anchors';
-import { spans } from '@/sync/reducers/sequence';
+import { countUpTo, spans } from '@/sync/reducers/sequence';
 import { summaryOf } from '@/sync/reducers/summaries';
 import type { RoomCopy } from '@/sync/state';
 import type { Anchor } from '@/utils/timelineRows';
+import { useIsForeground } from './useIsForeground';
 import { useIsOffline, useRoom, useRoomId } from './useRoom';
 import { RoomCaughtUpContext } from './useRoomLoad';
+
+/** After a drop in the connection, this many missed messages just arrive, with no unread line. */
+const FEW_MISSED = 3;
+
+const hasMissedFew = ({ timeline: { messages }, readSeq }: RoomCopy): boolean =>
+  messages.length - countUpTo(messages, readSeq) <= FEW_MISSED;
 
 const copyOf = (roomId: string): RoomCopy | undefined => useSync.getState().rooms[roomId];
 
@@ -30,6 +37,12 @@ export interface ReadingPlace {
   stretch: MessagePage;
   /** Null is the end. */
   anchor: Anchor | null;
+  /** Where the list was mounted. It changes only with a fetched stretch, since remounting blinks. */
+  openedAt: Anchor | null;
+  /** A new value asks the mounted list to scroll to a message, or to its end. */
+  move: { toId: string | undefined } | null;
+  /** False while messages arrive unseen, so that the list waits where I left it. */
+  follows: boolean;
   /** True while there is nothing right to show yet. */
   waiting: boolean;
   /** Whether what is in view counts as read: I am looking, and the anchor won't move. */
@@ -50,20 +63,28 @@ export function useReadingPlace(targetId: string | undefined, inView: boolean): 
   const attending = use(RoomCaughtUpContext) && inView;
   const target: Anchor | null = targetId ? { id: targetId, shownAs: 'target' } : null;
   const wanted = useRef(target);
-  const opened = useRef(false);
   const [anchor, setAnchor] = useState(() => target ?? unreadAnchor(copyOf(roomId)));
+  const [openedAt, setOpenedAt] = useState(anchor);
+  const [move, setMove] = useState<ReadingPlace['move']>(null);
   const [waiting, setWaiting] = useState(() => isOutOfReach(roomId, target));
   const [settled, setSettled] = useState(false);
+  const [opened, setOpened] = useState(false);
+  const [wasAway, setWasAway] = useState(false);
+  if (!(useIsForeground() && inView) && !wasAway) setWasAway(true);
+  const isBlip = useRoom(hasMissedFew) && !wasAway;
 
   const settle = useEffectEvent((fetched: boolean) => {
     const copy = copyOf(roomId);
-    const found = wanted.current ?? unreadAnchor(copy);
-    const stays = opened.current && (found === null || (found.shownAs === 'plain' && !fetched));
-    const next = stays ? anchor : found;
+    const found = wanted.current ?? (opened && isBlip ? null : unreadAnchor(copy));
+    const keepsPlace = found?.shownAs === 'plain' && !fetched;
+    const next = keepsPlace || (opened && found === null) ? anchor : found;
     // Paging extends the excerpt, so one that isn't shown has to go.
     if (!holds(copy?.excerpt, next?.id)) sync.closeExcerpt(roomId);
-    opened.current = true;
+    if (!opened || (fetched && found)) setOpenedAt(next);
+    else if (!keepsPlace) setMove({ toId: found?.id });
     setAnchor(next);
+    setOpened(true);
+    setWasAway(false);
     setWaiting(false);
     setSettled(true);
   });
@@ -87,6 +108,9 @@ export function useReadingPlace(targetId: string | undefined, inView: boolean): 
   return {
     stretch,
     anchor,
+    openedAt,
+    move,
+    follows: !opened || (settled && attending) || isBlip,
     waiting: waiting && !offline,
     settled: settled && attending,
     remember(topId) {
@@ -96,7 +120,10 @@ export function useReadingPlace(targetId: string | undefined, inView: boolean): 
       wanted.current = null;
       const newest = timeline.messages.at(-1);
       if (newest) sync.markRead(roomId, newest.id);
-      if (stretch !== timeline || waiting) setAnchor(null);
+      if (stretch !== timeline || waiting) {
+        setAnchor(null);
+        setOpenedAt(null);
+      }
       setWaiting(false);
       sync.closeExcerpt(roomId);
     },

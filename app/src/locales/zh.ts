@@ -266,7 +266,7 @@ export const zh: Translation = {
     nextWeek: '下周',
     pickDate: '选择日期',
     summary: '摘要（可选）',
-    summaryPlaceholder: '在列表中代替消息原文显示',
+    summaryPlaceholder: '简短的说法，用于列表',
   },
   participants: {
     title: '参与者',

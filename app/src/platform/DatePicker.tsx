@@ -10,12 +10,15 @@ export interface DatePickerProps {
   label: string;
   /** `yyyy-mm-dd`, as is the date picked. */
   initial: string;
-  onPick: (date: string) => void;
+  /** Null while the web's field holds no whole date. */
+  onPick: (date: string | null) => void;
   onClose: () => void;
+  onCancel: () => void;
 }
 
 /** A calendar in place on iOS, and a dialog on Android. */
-export function DatePicker({ label, initial, onPick, onClose }: DatePickerProps): ReactNode {
+export function DatePicker(props: DatePickerProps): ReactNode {
+  const { label, initial, onPick, onClose, onCancel } = props;
   const { i18n } = useTranslation();
   return (
     <DateTimePicker
@@ -30,7 +33,7 @@ export function DatePicker({ label, initial, onPick, onClose }: DatePickerProps)
         onClose();
         onPick(calendarDate(date));
       }}
-      onDismiss={onClose}
+      onDismiss={onCancel}
     />
   );
 }

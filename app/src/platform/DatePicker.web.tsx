@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RADIUS, SIZE, usePalette } from '@/theme';
 import type { DatePickerProps } from './DatePicker';
 
 export function DatePicker({ label, initial, onPick }: DatePickerProps): ReactNode {
   const { text, outline } = usePalette();
+  // A new default would refill a field that is half typed.
+  const [first] = useState(initial);
   return (
     <input
       type="date"
@@ -11,8 +13,8 @@ export function DatePicker({ label, initial, onPick }: DatePickerProps): ReactNo
       autoFocus
       min="2000-01-01"
       max="9999-12-31"
-      defaultValue={initial}
-      onChange={({ target }) => target.value && target.validity.valid && onPick(target.value)}
+      defaultValue={first}
+      onChange={({ target }) => onPick((target.validity.valid && target.value) || null)}
       style={{
         boxSizing: 'border-box',
         height: SIZE.control,

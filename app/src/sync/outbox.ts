@@ -16,7 +16,6 @@ interface OutboxHooks {
 /** The latest try at one room's queue. Rooms don't wait for each other. */
 interface Lane {
   retry: Timer;
-
   isSending: boolean;
   /** The server asked for this wait, so reconnecting doesn't cut it short. */
   isLimited: boolean;

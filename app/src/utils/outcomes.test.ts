@@ -1,7 +1,11 @@
 import { expect, it } from 'vitest';
-import { groupByAgenda, isOverdue, sortByDueDate } from './outcomes';
+import { groupByAgenda, groupByAssignee, isOverdue } from './outcomes';
 
-const action = (id, agendaItemId, dueDate = null) => ({ id, agendaItemId, outcome: { dueDate } });
+const action = (id, agendaItemId, dueDate = null, assigneeParticipantId = null) => ({
+  id,
+  agendaItemId,
+  outcome: { dueDate, assigneeParticipantId },
+});
 
 it('groups in agenda order, with the outcomes of a deleted item last', () => {
   const agenda = [{ id: 'scope' }, { id: 'empty' }, { id: 'date' }];
@@ -17,9 +21,16 @@ it('groups in agenda order, with the outcomes of a deleted item last', () => {
   ]);
 });
 
-it('sorts by due date, with the undated last', () => {
-  const actions = [action('1'), action('2', null, '2027-03-06'), action('3', null, '2027-02-01')];
-  expect(sortByDueDate(actions).map(({ id }) => id)).toEqual(['3', '2', '1']);
+it('orders assignees and their actions by due date, with the undated last', () => {
+  const actions = [
+    action('1', null, null, 'a'),
+    action('2', null, '2027-03-06', 'a'),
+    action('3', null, '2027-02-01', 'b'),
+  ];
+  expect(groupByAssignee(actions)).toMatchObject([
+    ['b', [{ id: '3' }]],
+    ['a', [{ id: '2' }, { id: '1' }]],
+  ]);
 });
 
 it('counts an open action as overdue from the day after it is due', () => {

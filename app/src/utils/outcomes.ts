@@ -44,9 +44,19 @@ export function groupByAgenda(marked: MarkedMessage[], agenda: AgendaItem[]): Ag
 const NO_DUE_DATE = '9999-99-99';
 
 /** Soonest first, and those with no date last. */
-export function sortByDueDate(actions: MarkedMessage[]): MarkedMessage[] {
+function sortByDueDate(actions: MarkedMessage[]): MarkedMessage[] {
   const due = ({ outcome }: MarkedMessage): string => outcome.dueDate ?? NO_DUE_DATE;
   return [...actions].sort((a, b) => due(a).localeCompare(due(b)));
+}
+
+/** Each assignee's actions by due date. Whoever is due soonest comes first. */
+export function groupByAssignee(actions: MarkedMessage[]): [string | null, MarkedMessage[]][] {
+  const sorted = sortByDueDate(actions);
+  const assigneeOf = ({ outcome }: MarkedMessage): string | null => outcome.assigneeParticipantId;
+  return [...new Set(sorted.map(assigneeOf))].map((id) => [
+    id,
+    sorted.filter((action) => assigneeOf(action) === id),
+  ]);
 }
 
 export const isOverdue = ({ dueDate, done }: Outcome, today: string): boolean =>

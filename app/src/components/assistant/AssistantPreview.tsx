@@ -9,25 +9,37 @@ import { OutcomeLine } from '@/components/outcome/OutcomeLine';
 import { useAgendaHeading } from '@/hooks/useAgenda';
 import { useOutcomeCount } from '@/hooks/useOutcomes';
 import { useRoom, useRoomId } from '@/hooks/useRoom';
-import { filterOutcomes, groupByAgenda, sortByDueDate } from '@/utils/outcomes';
+import { shownName } from '@/utils/names';
+import { filterOutcomes, groupByAgenda, groupByAssignee } from '@/utils/outcomes';
 
 const iconOf = ({ outcome: { type } }: MarkedMessage): ReactNode => (
   <Icon name={OUTCOME_LOOK[type].icon} size={18} colour={type} />
 );
 
-function Group({ title, messages }: { title: string; messages: MarkedMessage[] }): ReactNode {
+interface GroupProps {
+  title: string;
+  messages: MarkedMessage[];
+  unnamed?: boolean;
+}
+
+function Group({ title, messages, unnamed }: GroupProps): ReactNode {
   const navigation = useNavigation();
   const roomId = useRoomId();
   const open = (message: string): void =>
     navigation.dispatch(StackActions.push('Room', { roomId, message }));
-  if (messages.length === 0) return null;
   return (
     <Panel gap={0} role="group" aria-label={title}>
       <Text role="heading" aria-level={3} variant="strong">
         {title}
       </Text>
       {messages.map((message) => (
-        <OutcomeLine key={message.id} message={message} onOpen={open} icon={iconOf(message)} />
+        <OutcomeLine
+          key={message.id}
+          message={message}
+          onOpen={open}
+          icon={iconOf(message)}
+          unnamed={unnamed}
+        />
       ))}
     </Panel>
   );
@@ -40,7 +52,7 @@ export function AssistantPreview(): ReactNode {
   const marked = useRoom((copy) => copy.marked);
   const agenda = useRoom((copy) => copy.agenda);
   const participants = useRoom((copy) => copy.participants);
-  const open = sortByDueDate(filterOutcomes(marked, 'open'));
+  const open = filterOutcomes(marked, 'open');
   const noneOpen = useOutcomeCount('open').isNone;
   if (marked.length === 0) return <Hint>{t('assistant.empty')}</Hint>;
   return (
@@ -53,11 +65,15 @@ export function AssistantPreview(): ReactNode {
       </Section>
       <Section title={t('assistant.byAssignee')}>
         {noneOpen && <Hint>{t('filters.empty.open')}</Hint>}
-        {participants.map(({ id, name }) => (
+        {groupByAssignee(open).map(([id, messages]) => (
           <Group
             key={id}
-            title={name}
-            messages={open.filter(({ outcome }) => outcome.assigneeParticipantId === id)}
+            unnamed
+            title={shownName(
+              participants.find((participant) => participant.id === id),
+              t,
+            )}
+            messages={messages}
           />
         ))}
       </Section>

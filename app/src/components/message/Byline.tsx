@@ -7,6 +7,7 @@ import { KindBadge } from '@/components/participants/KindBadge';
 import { useDates } from '@/hooks/useDates';
 import { useLayout } from '@/hooks/useLayout';
 import { useParticipant, useRoom } from '@/hooks/useRoom';
+import { shownName } from '@/utils/names';
 
 interface Props {
   message: Message;
@@ -34,7 +35,7 @@ export function Byline({ message, note, dated, onMenu }: Props): ReactNode {
       style={styles.line}
     >
       <Text variant="strong" numberOfLines={1}>
-        {mine ? t('common.you') : author?.name}
+        {mine ? t('common.you') : shownName(author, t)}
       </Text>
       {author && <KindBadge kind={author.kind} />}
       <Text variant="small" colour="quiet" style={styles.time}>

@@ -2,7 +2,7 @@ import { isMarked, type Message } from '@meeting/core';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorText, Row, Text } from '@/components/controls';
+import { ErrorText, Icon, Row, Text } from '@/components/controls';
 import { InkContext } from '@/components/markdown/Prose';
 import { MessageText } from '@/components/markdown/MessageText';
 import { OutcomeTag } from '@/components/outcome/OutcomeTag';
@@ -13,6 +13,7 @@ import { useTask } from '@/hooks/useTask';
 import { useWithheldText } from '@/hooks/useWithheldText';
 import type { Point } from '@/stores/sheet';
 import { RADIUS, themedStyles } from '@/theme';
+import { plainText } from '@/utils/markdown';
 import { Byline } from './Byline';
 import { Fold } from './Fold';
 import { MessageMenu } from './MessageMenu';
@@ -24,7 +25,7 @@ interface Props {
   message: Message;
   pending?: boolean;
   highlighted?: boolean;
-  /** Given in a filtered list, where the row shows an outcome's summary and leads to its context. */
+  /** Given in a filtered list, where a summary cuts the text short and the row leads to its context. */
   onOpen?: (messageId: string) => void;
 }
 
@@ -52,7 +53,7 @@ function SpokenMessage({ message, pending, highlighted, onOpen }: Props): ReactN
       onAttention={setAttended}
       style={[
         styles.row,
-        outcome && [styles.panel, styles[outcome.type]],
+        outcome && [styles.panel, styles[outcome.done ? 'done' : outcome.type]],
         highlighted && styles.highlighted,
       ]}
     >
@@ -65,14 +66,19 @@ function SpokenMessage({ message, pending, highlighted, onOpen }: Props): ReactN
         />
         {attended && !pending && <MessageTools message={message} task={task} onMenu={openMenu} />}
       </Row>
-      <View style={inBubble && [styles.bubble, pending && styles.pending]}>
-        <InkContext value={ink}>
-          <Fold colour={ink}>
-            <MessageText body={(onOpen && outcome?.summary) || message.body} />
-          </Fold>
-        </InkContext>
-      </View>
-      {!onOpen && outcome?.summary && <Text variant="detail">{outcome.summary}</Text>}
+      {onOpen && outcome?.summary ? (
+        <Text variant="detail" colour="quiet" numberOfLines={1}>
+          {plainText(message.body)}
+        </Text>
+      ) : (
+        <View style={inBubble && [styles.bubble, pending && styles.pending]}>
+          <InkContext value={ink}>
+            <Fold colour={ink}>
+              <MessageText body={message.body} />
+            </Fold>
+          </InkContext>
+        </View>
+      )}
       {isMarked(message) && <OutcomeTag message={message} task={task} />}
       {!outcome && message.proposes && (
         <Proposal message={message} type={message.proposes} task={task} />
@@ -89,15 +95,16 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   if (system) return <SystemLine note={system} english={body} />;
   if (withheld === null) return <SpokenMessage {...props} />;
   return (
-    <View role="article" style={styles.row}>
-      <Text variant="detail" colour="quiet" style={styles.withheld}>
+    <Row role="article" style={[styles.row, styles.withheld]}>
+      <Icon name="eye-off-outline" size={16} colour="quiet" />
+      <Text variant="detail" colour="quiet">
         {withheld}
       </Text>
-    </View>
+    </Row>
   );
 });
 
-const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse, quiet }) => ({
+const useStyles = themedStyles(({ panel, line, accent, decisionEdge, glow, inverse, quiet }) => ({
   row: { gap: 2, paddingHorizontal: 10, paddingVertical: 8, borderRadius: RADIUS.control },
   panel: {
     marginVertical: 4,
@@ -108,6 +115,7 @@ const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse, qu
   },
   decision: { borderColor: decisionEdge },
   action: { borderColor: accent },
+  done: { borderColor: line },
   highlighted: { backgroundColor: glow },
   fromRight: { flexDirection: 'row-reverse' },
   bubble: {
@@ -120,6 +128,6 @@ const useStyles = themedStyles(({ panel, accent, decisionEdge, glow, inverse, qu
     borderBottomRightRadius: 6,
     backgroundColor: inverse,
   },
+  withheld: { columnGap: 8 },
   pending: { backgroundColor: quiet },
-  withheld: { fontStyle: 'italic' },
 }));

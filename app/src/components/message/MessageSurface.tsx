@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Keyboard,
   Pressable,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { Point } from '@/stores/sheet';
+import { MessageTouchContext } from './MessageTouch';
 import { useMenuHint } from './useMenuHint';
 
 export interface MessageSurfaceProps {
@@ -20,9 +21,6 @@ export interface MessageSurfaceProps {
 
 /** Long enough that a finger which lands to scroll doesn't dim the message. */
 const PRESS_DELAY_MS = 120;
-
-/** The message's answers to a touch, for a part that has to take touches itself. */
-export const MessageTouchContext = createContext<PressableProps>({});
 
 /** What a message answers to: on a phone, a long-press. */
 export function MessageSurface(props: MessageSurfaceProps): ReactNode {

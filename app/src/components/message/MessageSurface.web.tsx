@@ -1,7 +1,8 @@
 import type { FocusEvent, KeyboardEvent, MouseEvent, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { hasKeyboard } from '@/platform/keys';
 import type { MessageSurfaceProps } from './MessageSurface';
+import { MessageTouchContext } from './MessageTouch';
 import { useMenuHint } from './useMenuHint';
 
 const isSelecting = (): boolean => getSelection()?.isCollapsed === false;
@@ -20,6 +21,12 @@ function swallowLift(): void {
 export function MessageSurface(props: MessageSurfaceProps): ReactNode {
   const { onMenu, onPress, onAttention, style, children } = props;
   const hintAtMenu = useMenuHint();
+
+  const onLongPress = ({ nativeEvent }: GestureResponderEvent): void => {
+    if (!onMenu || isSelecting()) return;
+    if ('type' in nativeEvent && nativeEvent.type === 'touchstart') swallowLift();
+    onMenu();
+  };
 
   const webHandlers: object = {
     onContextMenu(event: MouseEvent) {
@@ -45,16 +52,16 @@ export function MessageSurface(props: MessageSurfaceProps): ReactNode {
     <Pressable
       role="article"
       testID="message"
-      onPress={({ target }) => isSelecting() || isOnLink(target) || (onPress ?? hintAtMenu)()}
-      onLongPress={({ nativeEvent }) => {
-        if (!onMenu || isSelecting()) return;
-        if ('type' in nativeEvent && nativeEvent.type === 'touchstart') swallowLift();
-        onMenu();
+      onPress={({ target, type }) => {
+        if (isSelecting() || isOnLink(target)) return;
+        if (onPress) onPress();
+        else if (type === 'click') hintAtMenu();
       }}
+      onLongPress={onLongPress}
       style={[style, styles.surface, !onPress && styles.passive, !hasKeyboard() && styles.touched]}
       {...webHandlers}
     >
-      {children}
+      <MessageTouchContext value={{ onLongPress }}>{children}</MessageTouchContext>
     </Pressable>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hairline } from '@/components/controls';
 import { useParticipant } from '@/hooks/useRoom';
+import { shownName } from '@/utils/names';
 
 /** `english` is the server's wording, which serves for a note that is newer than this app. */
 export function SystemLine({ note, english }: { note: SystemNote; english: string }): ReactNode {
   const { t } = useTranslation();
-  const name = useParticipant('participantId' in note ? note.participantId : null)?.name ?? '';
+  const name = shownName(useParticipant('participantId' in note ? note.participantId : null), t);
   switch (note.type) {
     case 'agenda_moved':
       return (

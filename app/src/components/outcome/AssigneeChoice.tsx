@@ -11,9 +11,10 @@ const MOST_SHOWN = 8;
 interface Props {
   value: string | undefined;
   onChange: (participantId: string) => void;
+  error: string | null;
 }
 
-export function AssigneeChoice({ value, onChange }: Props): ReactNode {
+export function AssigneeChoice({ value, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useRoom((copy) => copy.me);
   const everyone = useActiveParticipants();
@@ -36,6 +37,7 @@ export function AssigneeChoice({ value, onChange }: Props): ReactNode {
       }))}
       value={value}
       onChange={onChange}
+      error={error}
       lead={
         everyone.length > MOST_SHOWN && (
           <>

@@ -14,7 +14,8 @@ export function DueDateChoice({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const today = useToday();
-  const [picking, setPicking] = useState(false);
+  /** While the picker shows: the date to go back to if it is cancelled. */
+  const [picking, setPicking] = useState<{ before: string | null } | null>(null);
 
   const presets = [
     { value: null, label: t('outcome.noDate') },
@@ -22,24 +23,29 @@ export function DueDateChoice({ value, onChange }: Props): ReactNode {
     { value: daysAfter(today, 1), label: t('outcome.tomorrow') },
     { value: daysAfter(today, 7), label: t('outcome.nextWeek') },
   ];
-  const picked = presets.some((preset) => preset.value === value) ? null : value;
+  const isPicked = picking !== null || !presets.some((preset) => preset.value === value);
+  const startPicking = (): void => {
+    setPicking({ before: value });
+    // The date that the picker shows is the one that Save stores.
+    onChange(value ?? today);
+  };
 
   return (
     <Column>
       <Choice
         label={t('outcome.dueDate')}
         options={presets}
-        value={value}
+        value={isPicked ? undefined : value}
         onChange={(date) => {
-          setPicking(false);
+          setPicking(null);
           onChange(date);
         }}
       >
         <Chip
           icon="calendar-outline"
-          label={picked ? dates.weekdayDate(picked) : t('outcome.pickDate')}
-          chosen={picked !== null}
-          onPress={() => setPicking(!picking)}
+          label={isPicked && value ? dates.weekdayDate(value) : t('outcome.pickDate')}
+          chosen={isPicked}
+          onPress={picking ? () => setPicking(null) : startPicking}
         />
       </Choice>
       {picking && (
@@ -47,7 +53,11 @@ export function DueDateChoice({ value, onChange }: Props): ReactNode {
           label={t('outcome.pickDate')}
           initial={value ?? today}
           onPick={onChange}
-          onClose={() => setPicking(false)}
+          onClose={() => setPicking(null)}
+          onCancel={() => {
+            setPicking(null);
+            onChange(picking.before);
+          }}
         />
       )}
     </Column>

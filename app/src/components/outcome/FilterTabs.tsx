@@ -21,7 +21,7 @@ function Tab({ value, filter, onChange }: Props & { value: Props['filter'] }): R
   return (
     <Touchable role="tab" aria-selected={chosen} onPress={() => onChange(value)} style={styles.tab}>
       <Row style={[styles.tile, cramped && styles.narrow, chosen && styles.raised]}>
-        <Text centred variant="small" colour={chosen ? 'text' : 'quiet'}>
+        <Text centred variant={cramped ? 'caption' : 'small'} colour={chosen ? 'text' : 'quiet'}>
           {value ? `${t(`filters.${value}`)} ${total}` : t('filters.all')}
         </Text>
       </Row>

@@ -1,11 +1,13 @@
 import { outcomeText, type MarkedMessage } from '@meeting/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, ErrorText, Row, Text, Touchable } from '@/components/controls';
 import { useParticipant } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { useWithheldText } from '@/hooks/useWithheldText';
 import { plainText } from '@/utils/markdown';
+import { shownName } from '@/utils/names';
 import { OutcomeFacts } from './OutcomeFacts';
 import { OutcomeMark } from './OutcomeMark';
 
@@ -14,10 +16,13 @@ interface Props {
   onOpen: (messageId: string) => void;
   /** Shown in place of the mark, whose box would write to the room. */
   icon?: ReactNode;
+  /** Under a heading that names the assignee. */
+  unnamed?: boolean;
 }
 
 /** An outcome in brief, for the side pane and the assistant. */
-export function OutcomeLine({ message, onOpen, icon }: Props): ReactNode {
+export function OutcomeLine({ message, onOpen, icon, unnamed }: Props): ReactNode {
+  const { t } = useTranslation();
   const withheld = useWithheldText(message);
   const assignee = useParticipant(message.outcome.assigneeParticipantId);
   const task = useTask();
@@ -31,7 +36,10 @@ export function OutcomeLine({ message, onOpen, icon }: Props): ReactNode {
           <Text variant="detail" colour={withheld ? 'quiet' : 'text'} numberOfLines={3}>
             {withheld ?? plainText(outcomeText(message))}
           </Text>
-          <OutcomeFacts outcome={message.outcome} before={assignee?.name} />
+          <OutcomeFacts
+            outcome={message.outcome}
+            before={unnamed ? undefined : shownName(assignee, t)}
+          />
           <ErrorText>{task.error}</ErrorText>
         </Column>
       </Touchable>

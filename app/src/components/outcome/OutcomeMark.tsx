@@ -1,8 +1,9 @@
 import { outcomeText, type MarkedMessage } from '@meeting/core';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton } from '@/components/controls';
+import { MessageTouchContext } from '@/components/message/MessageTouch';
 import { useWhileLive } from '@/hooks/useMarking';
 import type { Task } from '@/hooks/useTask';
 import { sync } from '@/stores/sync';
@@ -36,8 +37,9 @@ function ActionTick({ message, task }: Props): ReactNode {
       label={t('outcome.tick', { text: outcomeText(message).slice(0, LABEL_LENGTH) })}
       icon={done ? 'checkbox' : 'square-outline'}
       size={MARK_SIZE}
-      colour={off ? 'quiet' : 'action'}
+      colour={off || done ? 'quiet' : 'action'}
       onPress={onPress}
+      onLongPress={use(MessageTouchContext).onLongPress}
       style={styles.tick}
     />
   );

@@ -21,8 +21,9 @@ interface Props {
 export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   const { t } = useTranslation();
   const { roomId, id, outcome } = message;
+  const proposerId = message.proposes === 'action' ? message.participantId : undefined;
   const [type, setType] = useState(initialType);
-  const [chosenId, setChosenId] = useState(outcome?.assigneeParticipantId);
+  const [chosenId, setChosenId] = useState(outcome?.assigneeParticipantId ?? proposerId);
   const [dueDate, setDueDate] = useState(outcome?.dueDate ?? null);
   const [tried, setTried] = useState(false);
   const { check, ...summary } = useTextField('summary', {
@@ -46,6 +47,7 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
     <Sheet
       title={outcome ? t('outcome.edit') : t(`outcome.mark.${type}`)}
       quote={plainText(message.body)}
+      unsaved={summary.value !== (outcome?.summary ?? '')}
     >
       {outcome && (
         <Choice
@@ -61,7 +63,11 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
       )}
       {type === 'action' && (
         <>
-          <AssigneeChoice value={assigneeId} onChange={setChosenId} />
+          <AssigneeChoice
+            value={assigneeId}
+            onChange={setChosenId}
+            error={tried && lacksAssignee ? t('outcome.assigneeProblem') : null}
+          />
           <DueDateChoice value={dueDate} onChange={setDueDate} />
         </>
       )}
@@ -72,7 +78,7 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
         onSubmitEditing={save}
         {...summary}
       />
-      <ErrorText>{tried && lacksAssignee ? t('outcome.assigneeProblem') : task.error}</ErrorText>
+      <ErrorText>{task.error}</ErrorText>
       <Button variant="main" label={t('common.save')} busy={task.busy} onPress={save} />
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import type { Message, OutcomeType } from '@meeting/core';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls';
+import { MessageTouchContext } from '@/components/message/MessageTouch';
 import { useWhileLive } from '@/hooks/useMarking';
 import type { Task } from '@/hooks/useTask';
 import { themedStyles } from '@/theme';
@@ -28,6 +29,7 @@ export function Proposal({ message, type, task }: Props): ReactNode {
       label={t(`outcome.confirm.${type}`)}
       busy={task.busy}
       onPress={onPress}
+      onLongPress={use(MessageTouchContext).onLongPress}
       style={useStyles().button}
     />
   );

@@ -5,6 +5,7 @@ import { Dot, Row, Text } from '@/components/controls';
 import { useRoom } from '@/hooks/useRoom';
 import { useSync } from '@/stores/sync';
 import type { TypeVariant } from '@/theme';
+import { shownName } from '@/utils/names';
 import { KindBadge } from './KindBadge';
 
 const useIsPresent = (id: string): boolean => useSync(({ present }) => present.includes(id));
@@ -22,13 +23,15 @@ interface Props {
   variant: TypeVariant;
 }
 
-export function ParticipantName({ participant: { id, name, kind }, variant }: Props): ReactNode {
+export function ParticipantName({ participant, variant }: Props): ReactNode {
   const { t } = useTranslation();
+  const { id, kind } = participant;
+  const name = shownName(participant, t);
   const isMe = useRoom(({ me }) => me === id);
   return (
     <Row style={{ flexShrink: 1 }}>
       <Dot lit={useIsPresent(id)} />
-      <Text variant={variant} numberOfLines={1}>
+      <Text variant={variant} numberOfLines={2}>
         {isMe ? t('participants.me', { name }) : name}
       </Text>
       <KindBadge kind={kind} />

@@ -67,7 +67,6 @@ export function Timeline({ ref, targetId, inView }: Props): ReactNode {
         list={list}
         rows={rows}
         place={place}
-        inView={inView}
         onLatest={showLatest}
       />
       {anchor?.shownAs === 'target' && inView && !holds(stretch, anchor.id) && (

@@ -3,6 +3,7 @@ import {
   useDeferredValue,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useState,
   type ReactNode,
   type RefObject,
@@ -12,7 +13,7 @@ import { Hairline } from '@/components/controls';
 import { UnfoldContext } from '@/components/message/Fold';
 import { MessageRow } from '@/components/message/MessageRow';
 import { useDates } from '@/hooks/useDates';
-import { useErrorText } from '@/hooks/useErrorText';
+import { usePaging, type Seen } from '@/hooks/usePaging';
 import type { ReadingPlace } from '@/hooks/useReadingPlace';
 import { useRoomId } from '@/hooks/useRoom';
 import { sync } from '@/stores/sync';
@@ -51,18 +52,16 @@ interface Props {
   list: List;
   rows: TimelineRow[];
   place: ReadingPlace;
-  inView: boolean;
   onLatest: () => void;
 }
 
 /** The rows of one opening of a timeline: it starts at their anchor, pages, and marks them read. */
-export function TimelineList({ list, rows, place, inView, onLatest }: Props): ReactNode {
+export function TimelineList({ list, rows, place, onLatest }: Props): ReactNode {
   const roomId = useRoomId();
-  const { settled, stretch, remember } = place;
-  const [seen, setSeen] = useState<{ topId?: string; bottomId?: string }>({});
+  const { settled, stretch, move, follows, remember } = place;
+  const [seen, setSeen] = useState<Seen>({});
   const [nearBottom, setNearBottom] = useState(true);
-  const [failure, setFailure] = useState<unknown>(null);
-  const error = useErrorText(failure);
+  const { error, retry } = usePaging(place, seen);
   // The page that joins an excerpt to the timeline must not be followed to its end.
   const hadLater = useDeferredValue(stretch.hasLater);
   const atEnd = nearBottom && !stretch.hasLater;
@@ -73,18 +72,22 @@ export function TimelineList({ list, rows, place, inView, onLatest }: Props): Re
     remember(atEnd ? undefined : seen.topId);
   }, [settled, roomId, seen, atEnd, remember]);
 
-  const page = (): void => {
-    const edges = list.current?.getState();
-    if (!inView || !edges) return;
-    Promise.all([
-      edges.isNearStart && sync.loadEarlier(roomId),
-      edges.isNearEnd && sync.loadLater(roomId),
-    ]).then(() => setFailure(null), setFailure);
-  };
-  const pageAgain = useEffectEvent(() => error && page());
+  // The list would otherwise keep to the end that it opened at.
+  const stayPut = useEffectEvent(() => !follows && nearBottom && list.current?.cancelScroll());
+  const newestId = stretch.messages.at(-1)?.id;
+  useLayoutEffect(() => void stayPut(), [newestId]);
+
+  const [moveAtMount] = useState(move);
   useEffect(() => {
-    if (settled) pageAgain();
-  }, [settled]);
+    if (!move || move === moveAtMount) return;
+    const { toId: key } = move;
+    // By the next frame, the list has measured the row with its unread line.
+    const frame = requestAnimationFrame(() => {
+      if (key) void list.current?.scrollToKey({ key, viewPosition: 0, animated: false });
+      else void list.current?.scrollToEnd({ animated: false });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [move, moveAtMount, list]);
 
   const watchBottom = (): void => {
     const state = list.current?.getState();
@@ -104,20 +107,17 @@ export function TimelineList({ list, rows, place, inView, onLatest }: Props): Re
         itemsAreEqual={isSameRow}
         renderItem={({ item }) => <Entry row={item} list={list} />}
         alignItemsAtEnd
-        maintainScrollAtEnd={!stretch.hasLater && !hadLater}
+        maintainScrollAtEnd={follows && !stretch.hasLater && !hadLater}
         initialScrollAtEnd={index < 0}
         initialScrollIndex={index < 0 ? undefined : { index, viewPosition }}
-        onStartReached={page}
-        onEndReached={page}
-        onStartReachedThreshold={1}
-        onEndReachedThreshold={1}
+        onUserScroll={() => settled || remember(seen.topId)}
         onReady={watchBottom}
         onViewableItemsChanged={({ viewableItems }) => {
           const stored = viewableItems.filter(({ item }) => !item.pending);
           setSeen({ topId: stored[0]?.key, bottomId: stored.at(-1)?.key });
         }}
       />
-      {error && <PagingNote text={error} onRetry={page} />}
+      {error && <PagingNote text={error} onRetry={retry} />}
       {!atEnd && <LatestButton onPress={onLatest} />}
     </>
   );

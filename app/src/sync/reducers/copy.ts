@@ -25,7 +25,7 @@ function mergeWithin(stretch: MessagePage, incoming: readonly Message[]): Messag
 }
 
 /** A message outside the loaded stretches changes the marked list only, so they have no holes. */
-export function withMessages(copy: RoomCopy, messages: readonly Message[]): RoomCopy {
+function withMessages(copy: RoomCopy, messages: readonly Message[]): RoomCopy {
   const incoming = messages.map((message) => truthOf(copy, message));
   const isIncoming = (head: OutcomeHead): boolean => incoming.some(({ seq }) => seq === head.seq);
   return patch(copy, {

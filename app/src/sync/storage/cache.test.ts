@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import {
-  bodiesOf,
   DeviceStorage,
   eventually,
   expectInStep,
@@ -10,6 +9,7 @@ import {
   sayMany,
   signedInTab,
   sharedTestServer,
+  storedBodies,
 } from '../../../testing/sync';
 import format1 from '../../../testing/sync/fixtures/format-1.json';
 import format2 from '../../../testing/sync/fixtures/format-2.json';
@@ -107,7 +107,7 @@ test('in a full storage, the cache gives way to the queue', async () => {
   await tab.pass(2000);
 
   await tab.restart();
-  expect(bodiesOf((await room.state()).messages).at(-1)).toBe('Must not be lost');
+  expect((await storedBodies(room)).at(-1)).toBe('Must not be lost');
 });
 
 test('the cache keeps under its caps, evicting the rooms with the oldest activity', async () => {
