@@ -52,7 +52,7 @@ describe('links', () => {
     await see('You’re invited to a room');
     await tap('Join');
     await seeRoom(room.title);
-    await see('Guest joined');
+    expect((await room.state()).participants.map(({ name }) => name)).toEqual(['Host', 'Guest']);
   });
 
   test('an invite handed over to the sign-in screen fills in its server', async () => {
