@@ -69,6 +69,7 @@ export const ROUTES: Record<string, Row> = {
   },
   [`PATCH ${MESSAGE}/outcome`]: { for: 'member', body: () => ({ done: true }) },
   [`DELETE ${MESSAGE}/outcome`]: { for: 'member' },
+  [`POST ${MESSAGE}/outcome/restore`]: { for: 'member' },
   [`POST ${MESSAGE}/reports`]: {
     for: 'member',
     body: () => ({ reason: 'spam', note: 'Off topic' }),
