@@ -99,8 +99,10 @@ test('an action is ticked in the pane or a filter, without leaving it', async ({
 }) => {
   const { room } = await roomWithAction(server);
   const page = await open(room.host, `/rooms/${room.id}?filter=actions`);
+  const edge = await message(page, TASK).evaluate((row) => getComputedStyle(row).borderLeftColor);
   await pane(page).getByRole('checkbox').click();
   await expect(pane(page)).toContainText('No open items');
+  await expect(message(page, TASK)).not.toHaveCSS('border-left-color', edge);
   await message(page, TASK).getByRole('checkbox', { checked: true }).click();
   await expect(filterTab(page, 'Open items 1')).toBeVisible();
   await expect(page).toHaveURL(/filter=actions$/);

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startServerProcess } from '../server/testing/process';
 import { expect, meeting, test } from './support';
+import { offlineBanner } from './support/room';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -29,7 +30,7 @@ test('the app reloads while its server is away, from a cache of its own files on
 
   await server.stop();
   await page.goto(`/rooms/${room.id}`);
-  await expect(page.getByText('Offline').first()).toBeVisible();
+  await expect(offlineBanner(page)).toBeVisible();
 });
 
 test('the first reload after an upgrade shows the new version', async ({ browser }) => {

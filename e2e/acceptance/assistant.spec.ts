@@ -39,6 +39,7 @@ test('Assistant consent', async ({ server, open }) => {
   await expect(group('1 · Scope')).toContainText(['Team plans stay out.', 'Write the notes.']);
   await expect(group('2 · Date')).toContainText(['Book the demo.']);
   await expect(group('Member 1')).toContainText(['Book the demo.', 'Write the notes.']);
+  await expect(group('Member 1').first()).not.toContainText('Member 1');
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 
   await button(page, 'Back').click();

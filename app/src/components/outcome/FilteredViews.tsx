@@ -7,7 +7,7 @@ import { FilteredList } from './FilteredList';
 /** Fewer rows than this are quick to mount, and leave no place to keep. */
 const SCREENFUL = 5;
 /** The lists take turns after the timeline, so that none holds up input for long. */
-const FIRST_TURN_MS = 200;
+const FIRST_TURN_MS = 150;
 const TURN_MS = 80;
 
 function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
@@ -24,8 +24,15 @@ function ListLayer({ filter, shown }: { filter: OutcomeFilter; shown: boolean })
   const [hadTurn, setHadTurn] = useState(false);
   useEffect(() => {
     const delayMs = FIRST_TURN_MS + TURN_MS * OUTCOME_FILTERS.indexOf(filter);
-    const timer = setTimeout(() => setHadTurn(true), delayMs);
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // Counted from the room's first frame, however long a slow device takes to reach it.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => setHadTurn(true), delayMs);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [filter]);
 
   if (!shown && !(isLong && hadTurn)) return null;
