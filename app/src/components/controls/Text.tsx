@@ -27,6 +27,6 @@ export function Text({
 const variants = StyleSheet.create(TYPE);
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });
