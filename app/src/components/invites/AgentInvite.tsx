@@ -55,7 +55,7 @@ function Invitation({ made, connected }: { made: AgentInvitation; connected: boo
     <>
       <Row wrap style={styles.top}>
         <Text variant="strong">{participant.name}</Text>
-        <Row gap={6} role="status">
+        <Row gap={6} role="status" style={styles.status}>
           <Dot lit={connected} />
           <Hint>{connected ? t('invites.connected') : t('invites.waiting')}</Hint>
         </Row>
@@ -135,5 +135,6 @@ export function AgentInvite(): ReactNode {
 
 const styles = StyleSheet.create({
   top: { justifyContent: 'space-between' },
+  status: { flexShrink: 1 },
   copy: { marginRight: -10 },
 });

@@ -104,7 +104,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   );
 });
 
-const useStyles = themedStyles(({ panel, line, accent, decisionEdge, glow, inverse, quiet }) => ({
+const useStyles = themedStyles(({ panel, line, accent, decisionEdge, raised, inverse, quiet }) => ({
   row: { gap: 2, paddingHorizontal: 10, paddingVertical: 8, borderRadius: RADIUS.control },
   panel: {
     marginVertical: 4,
@@ -116,7 +116,8 @@ const useStyles = themedStyles(({ panel, line, accent, decisionEdge, glow, inver
   decision: { borderColor: decisionEdge },
   action: { borderColor: accent },
   done: { borderColor: line },
-  highlighted: { backgroundColor: glow },
+  // Grey, since orange would pass for an action item.
+  highlighted: { backgroundColor: raised, boxShadow: `inset 0 0 0 1px ${quiet}` },
   fromRight: { flexDirection: 'row-reverse' },
   bubble: {
     alignSelf: 'flex-end',
