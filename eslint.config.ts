@@ -104,6 +104,7 @@ export default defineConfig(
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
       'react-hooks/rules-of-hooks': 'off',
+      'no-restricted-imports': ['error', { patterns: ['@meeting/app'] }],
     },
   },
 );
