@@ -76,19 +76,22 @@ test('a room whose deletion is cut short is gone for everyone, and the next star
   expect((await kept.state()).messages).toHaveLength(1);
 });
 
-test.each(['host', 'author'])(
-  "the %s's account deletion, cut short, can be sent again",
-  async (who) => {
-    const { server, room, member, ids, left } = await longMeeting();
-    const person = who === 'host' ? room.host : member;
-    failWritesOnce(server, async () => (await left()) < ids.length);
-    must(await person.call('DELETE', '/api/me'), 503);
-    server.faults.failing = false;
+test.each([
+  ['host', 'a second request'],
+  ['author', 'a second request'],
+  ['host', 'the next start'],
+  ['author', 'the next start'],
+])("the %s's account deletion, cut short, is finished by %s", async (who, finisher) => {
+  const { server, room, member, ids, left } = await longMeeting();
+  const person = who === 'host' ? room.host : member;
+  failWritesOnce(server, async () => (await left()) < ids.length);
+  must(await person.call('DELETE', '/api/me'), 503);
+  server.faults.failing = false;
 
-    must(await person.call('DELETE', '/api/me'), 204);
-    expect(await rowsMentioning(server, [WORDS, person.user.id])).toEqual([]);
-  },
-);
+  if (finisher === 'the next start') await server.restart();
+  else must(await person.call('DELETE', '/api/me'), 204);
+  expect(await rowsMentioning(server, [WORDS, person.user.id])).toEqual([]);
+});
 
 test('what its author posts during a long erasure goes too, and marked messages stay', async () => {
   const { server, room, member, ids, left } = await longMeeting();

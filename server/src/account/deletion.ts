@@ -22,7 +22,10 @@ async function deleteUnlessTied(store: Store, db: Db, userId: string): Promise<T
     .where('userId', '=', userId)
     .where('role', '!=', 'host')
     .execute();
-  if (hosted.length + joined.length > 0) return { hosted, joined };
+  if (hosted.length + joined.length > 0) {
+    await db.updateTable('users').set({ deleting: 1 }).where('id', '=', userId).execute();
+    return { hosted, joined };
+  }
 
   await db.deleteFrom('signInCodes').where('email', '=', email).execute();
   // Sessions, push tokens and blocks go with it, by cascade.
@@ -32,7 +35,7 @@ async function deleteUnlessTied(store: Store, db: Db, userId: string): Promise<T
 }
 
 /**
- * The account goes last, so a deletion that fails halfway can be sent again. It repeats until no
+ * The account goes last, so a deletion that fails halfway can be taken up again. It repeats until no
  * room is left, since another device may join or create one meanwhile.
  */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
@@ -48,4 +51,12 @@ export async function deleteAccount(services: Services, userId: string): Promise
     for (const { roomId } of ties.joined) await eraseParticipant(services, { roomId, userId });
   }
   hub.disconnectUser(userId);
+}
+
+/** Finishes the deletions that a crash or an outage cut short. */
+export async function resumeAccountDeletions(services: Services): Promise<void> {
+  const users = await services.store.read((db) =>
+    db.selectFrom('users').select('id').where('deleting', '=', 1).execute(),
+  );
+  for (const { id } of users) await deleteAccount(services, id);
 }

@@ -1,13 +1,13 @@
 import { Migrator, type Migration } from 'kysely';
 import { StartupError } from '../startup-error';
 import * as initial from './migrations/0001-initial';
-import * as clearedOutcomes from './migrations/0002-cleared-outcomes';
+import * as undoAndErasure from './migrations/0002-undo-and-erasure';
 import type { Db } from './schema';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-initial': initial,
-  '0002-cleared-outcomes': clearedOutcomes,
+  '0002-undo-and-erasure': undoAndErasure,
 };
 
 /** Kysely holds a lock meanwhile, so servers may start together. */

@@ -18,6 +18,8 @@ export interface UserRow {
   email: string;
   /** Null until the person chooses one. */
   displayName: string | null;
+  /** Set from the first write of the account's deletion, which may take many. */
+  deleting: Flag;
   createdAt: string;
 }
 
@@ -164,7 +166,7 @@ export interface Tables {
   messages: MessageRow;
   outcomes: OutcomeRow;
   /** Each message's last cleared outcome, for Undo. */
-  clearedOutcomes: OutcomeRow;
+  clearedOutcomes: OutcomeRow & { clearedAt: string };
   reports: ReportRow;
   blocks: BlockRow;
   pushTokens: PushTokenRow;

@@ -8,6 +8,7 @@ import { requireSpace } from '../rooms/capacity';
 import { changeRoom } from '../rooms/change';
 import type { RoomChange } from '../rooms/room-change';
 import type { Services } from '../services';
+import { keepCleared, takeCleared } from './cleared';
 
 export interface Target {
   access: Access;
@@ -41,25 +42,20 @@ async function requireSpaceForOutcome({ db, room }: RoomChange): Promise<void> {
   requireSpace('outcomes', Number(count));
 }
 
-type OutcomeTable = 'outcomes' | 'clearedOutcomes';
-
-async function put(db: Db, table: OutcomeTable, row: OutcomeRow): Promise<void> {
+async function put(db: Db, row: OutcomeRow): Promise<void> {
   await db
-    .insertInto(table)
+    .insertInto('outcomes')
     .values(row)
     .onConflict((conflict) => conflict.column('messageId').doUpdateSet(row))
     .execute();
 }
-
-const take = (db: Db, table: OutcomeTable, messageId: string): Promise<OutcomeRow | undefined> =>
-  db.deleteFrom(table).where('messageId', '=', messageId).returningAll().executeTakeFirst();
 
 export function mark(services: Services, target: Target, input: OutcomeInput): Promise<Message> {
   return changeOutcome(services, target, async (change, message, me) => {
     const { db, room, now } = change;
     if (message.outcomeType === null) await requireSpaceForOutcome(change);
     const isAction = input.type === 'action';
-    await put(db, 'outcomes', {
+    await put(db, {
       messageId: message.id,
       roomId: room.id,
       type: input.type,
@@ -95,9 +91,13 @@ export function tick(services: Services, target: Target, done: boolean): Promise
 }
 
 export function clear(services: Services, target: Target): Promise<Message> {
-  return changeOutcome(services, target, async ({ db }, message) => {
-    const outcome = await take(db, 'outcomes', message.id);
-    if (outcome) await put(db, 'clearedOutcomes', outcome);
+  return changeOutcome(services, target, async ({ db, now }, message) => {
+    const outcome = await db
+      .deleteFrom('outcomes')
+      .where('messageId', '=', message.id)
+      .returningAll()
+      .executeTakeFirst();
+    if (outcome) await keepCleared(db, outcome, now);
     return outcome !== undefined;
   });
 }
@@ -107,9 +107,9 @@ export function restore(services: Services, target: Target): Promise<Message> {
   return changeOutcome(services, target, async (change, message) => {
     if (message.outcomeType !== null) return false;
     await requireSpaceForOutcome(change);
-    const outcome = await take(change.db, 'clearedOutcomes', message.id);
-    if (!outcome) throw refuse('This message has no cleared outcome to restore.');
-    await put(change.db, 'outcomes', outcome);
+    const outcome = await takeCleared(change.db, message.id);
+    if (!outcome) throw refuse('This message has no recently cleared outcome to restore.');
+    await put(change.db, outcome);
     return true;
   });
 }

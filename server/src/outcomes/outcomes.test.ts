@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { rowsMentioning } from '../../test/database';
 import { meeting, must } from '../../testing';
-import { useTestServer } from '../../testing/vitest';
+import { travel, useTestServer } from '../../testing/vitest';
 
 const server = useTestServer();
 
@@ -79,13 +80,26 @@ test('a cleared action is restored exactly, though its owner and marker has gone
 
 test('restoring needs a cleared outcome, and leaves a later mark alone', async () => {
   const { outcome, action, restore } = await roomWithMessage();
-  expect(must(await restore(), 400).message).toMatch(/no cleared outcome/);
+  expect(must(await restore(), 400).message).toMatch(/no recently cleared outcome/);
   await outcome('PUT', action);
   await outcome('DELETE');
   const later = await outcome('PUT', { type: 'decision' });
   expect(must(await restore(), 200).message.outcome).toEqual(later);
   await outcome('DELETE');
   expect(must(await restore(), 200).message.outcome).toEqual(later);
+});
+
+test('a cleared outcome can be restored for ten minutes, and is then erased', async () => {
+  const { outcome, restore } = await roomWithMessage();
+  await outcome('PUT', { type: 'decision', summary: 'Best forgotten' });
+  await outcome('DELETE');
+  travel(9 * 60_000);
+  must(await restore(), 200);
+  await outcome('DELETE');
+  travel(11 * 60_000);
+  must(await restore(), 400);
+  await server.restart();
+  expect(await rowsMentioning(server, ['Best forgotten'])).toEqual([]);
 });
 
 test('a cleared outcome goes with the account of its message’s author', async () => {

@@ -60,7 +60,7 @@ export async function deleteRoom(
 }
 
 /** Finishes the deletions that a crash or an outage cut short. */
-export async function resumeDeletions(services: Services): Promise<void> {
+export async function resumeRoomDeletions(services: Services): Promise<void> {
   const rooms = await services.store.read((db) =>
     db
       .selectFrom('rooms')

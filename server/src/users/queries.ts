@@ -16,7 +16,13 @@ export const toUser = ({ id, email, displayName, createdAt }: UserRow): User => 
 export function findOrCreateUser(db: Db, email: string): Promise<UserRow> {
   return db
     .insertInto('users')
-    .values({ id: randomUUID(), email, displayName: null, createdAt: new Date().toISOString() })
+    .values({
+      id: randomUUID(),
+      email,
+      displayName: null,
+      deleting: 0,
+      createdAt: new Date().toISOString(),
+    })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returningAll()
     .executeTakeFirstOrThrow();
