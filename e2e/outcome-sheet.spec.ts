@@ -36,6 +36,18 @@ test('the date that the picker opens with is the one that is saved', async ({ se
   await expect.poll(stored).toMatchObject({ dueDate });
 });
 
+test('a date with a two-digit year is pointed out, not dropped', async ({ server, open }) => {
+  const { page, stored } = await openSheet(server, open);
+  await chip(page, 'You').click();
+  await chip(page, 'Pick a date').click();
+  await page.keyboard.type('040927');
+  await button(page, 'Save').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('four-digit year');
+  await page.getByRole('textbox', { name: 'Pick a date' }).fill('2027-04-09');
+  await button(page, 'Save').click();
+  await expect.poll(stored).toMatchObject({ dueDate: '2027-04-09' });
+});
+
 test('a stray click beside the sheet keeps a typed summary', async ({ server, open }) => {
   const { page, stored } = await openSheet(server, open);
   await page.getByLabel('Summary').fill('Rehearse');

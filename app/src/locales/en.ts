@@ -269,6 +269,7 @@ export const en = {
     search: 'Search participants',
     noMatch: 'Nobody has that name.',
     dueDate: 'Due date',
+    dateProblem: 'Enter a whole date with a four-digit year, or choose None.',
     noDate: 'None',
     tomorrow: 'Tomorrow',
     nextWeek: 'Next week',

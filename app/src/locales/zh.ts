@@ -261,6 +261,7 @@ export const zh: Translation = {
     search: '搜索参与者',
     noMatch: '没有叫这个名字的人。',
     dueDate: '截止日期',
+    dateProblem: '请输入完整的日期（年份为四位），或选择“无”。',
     noDate: '无',
     tomorrow: '明天',
     nextWeek: '下周',

@@ -10,8 +10,8 @@ export interface DatePickerProps {
   label: string;
   /** `yyyy-mm-dd`, as is the date picked. */
   initial: string;
-  /** Null while the web's field holds no whole date. */
-  onPick: (date: string | null) => void;
+  /** Undefined while the web's field holds no whole date. */
+  onPick: (date: string | undefined) => void;
   onClose: () => void;
   onCancel: () => void;
 }

@@ -14,7 +14,7 @@ export function DatePicker({ label, initial, onPick }: DatePickerProps): ReactNo
       min="2000-01-01"
       max="9999-12-31"
       defaultValue={first}
-      onChange={({ target }) => onPick((target.validity.valid && target.value) || null)}
+      onChange={({ target }) => onPick((target.validity.valid && target.value) || undefined)}
       style={{
         boxSizing: 'border-box',
         height: SIZE.control,

@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Text } from '@/components/controls';
 import { useTask } from '@/hooks/useTask';
 import { announce } from '@/platform/announce';
+import { hasKeyboard } from '@/platform/keys';
 import { hideToast, useToast, type Toast } from '@/stores/toast';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
 import { SlideIn } from './SlideIn';
@@ -47,6 +48,10 @@ export function ToastHost({ overRoom }: { overRoom: boolean }): ReactNode {
   const toast = useToast((state) => state.toast);
   const { top, bottom } = useSafeAreaInsets();
   const place = overRoom ? { top: top + SIZE.header + SIZE.control + 8 } : { bottom: bottom + 16 };
+  useEffect(() => {
+    // Down there, a keyboard on the screen would cover it.
+    if (toast && !overRoom && !hasKeyboard()) Keyboard.dismiss();
+  }, [toast, overRoom]);
   if (!toast) return null;
   return (
     <View style={[styles.lane, place]}>

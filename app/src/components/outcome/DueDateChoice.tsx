@@ -1,21 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Choice, Column } from '@/components/controls';
+import { Chip, Choice, Column, ErrorText } from '@/components/controls';
 import { useDates, useToday } from '@/hooks/useDates';
 import { DatePicker } from '@/platform/DatePicker';
 import { daysAfter } from '@/utils/dates';
 
+/** Null is no date, and undefined one that is half typed. */
+export type DueDateDraft = string | null | undefined;
+
 interface Props {
-  value: string | null;
-  onChange: (date: string | null) => void;
+  value: DueDateDraft;
+  onChange: (date: DueDateDraft) => void;
+  error: string | null;
 }
 
-export function DueDateChoice({ value, onChange }: Props): ReactNode {
+export function DueDateChoice({ value, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const today = useToday();
   /** While the picker shows: the date to go back to if it is cancelled. */
-  const [picking, setPicking] = useState<{ before: string | null } | null>(null);
+  const [picking, setPicking] = useState<{ before: DueDateDraft } | null>(null);
 
   const presets = [
     { value: null, label: t('outcome.noDate') },
@@ -60,6 +64,7 @@ export function DueDateChoice({ value, onChange }: Props): ReactNode {
           }}
         />
       )}
+      <ErrorText>{error}</ErrorText>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { AgendaItem, MarkedMessage } from '@meeting/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hairline, Placeholder } from '@/components/controls';
 import { MessageRow } from '@/components/message/MessageRow';
@@ -22,13 +22,19 @@ interface Entry {
 const isSameEntry = (a: Entry, b: Entry): boolean =>
   a.message === b.message && a.item === b.item && a.startsGroup === b.startsGroup;
 
-export function FilteredList({ filter }: { filter: OutcomeFilter }): ReactNode {
+interface Props {
+  filter: OutcomeFilter;
+  shown: boolean;
+}
+
+export function FilteredList({ filter, shown }: Props): ReactNode {
   const { t } = useTranslation();
   const marked = useRoom((copy) => copy.marked);
   const agenda = useRoom((copy) => copy.agenda);
   const { isNone } = useOutcomeCount(filter);
   const openMessage = useOpenMessage();
   const heading = useAgendaHeading();
+  const [scrolled, setScrolled] = useState(false);
 
   const entries = groupByAgenda(filterOutcomes(marked, filter), agenda).flatMap(
     ({ item, messages }) =>
@@ -53,6 +59,9 @@ export function FilteredList({ filter }: { filter: OutcomeFilter }): ReactNode {
       <LegendList
         {...READING_LIST}
         estimatedItemSize={104}
+        // A list that nobody has looked at has no place to keep, and opens at its top.
+        maintainVisibleContentPosition={shown || scrolled}
+        onUserScroll={() => setScrolled(true)}
         data={entries}
         keyExtractor={({ message }) => message.id}
         itemsAreEqual={isSameEntry}

@@ -38,7 +38,7 @@ function ListLayer({ filter, shown }: { filter: OutcomeFilter; shown: boolean })
   if (!shown && !(isLong && hadTurn)) return null;
   return (
     <Layer shown={shown}>
-      <FilteredList filter={filter} />
+      <FilteredList filter={filter} shown={shown} />
     </Layer>
   );
 }

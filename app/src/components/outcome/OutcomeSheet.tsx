@@ -10,7 +10,7 @@ import { closeSheet } from '@/stores/sheet';
 import { sync } from '@/stores/sync';
 import { plainText } from '@/utils/markdown';
 import { AssigneeChoice } from './AssigneeChoice';
-import { DueDateChoice } from './DueDateChoice';
+import { DueDateChoice, type DueDateDraft } from './DueDateChoice';
 import { OUTCOME_LOOK } from './look';
 
 interface Props {
@@ -24,7 +24,7 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   const proposerId = message.proposes === 'action' ? message.participantId : undefined;
   const [type, setType] = useState(initialType);
   const [chosenId, setChosenId] = useState(outcome?.assigneeParticipantId ?? proposerId);
-  const [dueDate, setDueDate] = useState(outcome?.dueDate ?? null);
+  const [dueDate, setDueDate] = useState<DueDateDraft>(outcome?.dueDate ?? null);
   const [tried, setTried] = useState(false);
   const { check, ...summary } = useTextField('summary', {
     initial: outcome?.summary ?? '',
@@ -34,10 +34,11 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   // Someone who has gone, even while this sheet is open, can't take the action.
   const assigneeId = useActiveParticipants().find((participant) => participant.id === chosenId)?.id;
   const lacksAssignee = type === 'action' && assigneeId === undefined;
+  const halfTypedDate = type === 'action' && dueDate === undefined;
 
   const save = (): void => {
     setTried(true);
-    if (!check() || lacksAssignee) return;
+    if (!check() || lacksAssignee || halfTypedDate) return;
     const action = type === 'action' && { assigneeParticipantId: assigneeId, dueDate };
     const input = { type, summary: summary.value.trim() || null, ...action };
     task.run(() => sync.markOutcome(roomId, id, input).then(closeSheet));
@@ -68,7 +69,11 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
             onChange={setChosenId}
             error={tried && lacksAssignee ? t('outcome.assigneeProblem') : null}
           />
-          <DueDateChoice value={dueDate} onChange={setDueDate} />
+          <DueDateChoice
+            value={dueDate}
+            onChange={setDueDate}
+            error={tried && halfTypedDate ? t('outcome.dateProblem') : null}
+          />
         </>
       )}
       <Field

@@ -66,11 +66,14 @@ export function TimelineList({ list, rows, place, onLatest }: Props): ReactNode 
   const hadLater = useDeferredValue(stretch.hasLater);
   const atEnd = nearBottom && !stretch.hasLater;
 
+  // A reader who scrolls before the catch-up lands has chosen a place, unless it is the end.
+  const [scrolled, setScrolled] = useState(false);
+  if (settled && scrolled) setScrolled(false);
   useEffect(() => {
-    if (!settled || !seen.bottomId) return;
-    sync.markRead(roomId, seen.bottomId);
-    remember(atEnd ? undefined : seen.topId);
-  }, [settled, roomId, seen, atEnd, remember]);
+    if (!seen.bottomId) return;
+    if (settled) sync.markRead(roomId, seen.bottomId);
+    if (settled || scrolled) remember(atEnd ? undefined : seen.topId);
+  }, [settled, scrolled, roomId, seen, atEnd, remember]);
 
   // The list would otherwise keep to the end that it opened at.
   const stayPut = useEffectEvent(() => !follows && nearBottom && list.current?.cancelScroll());
@@ -110,7 +113,7 @@ export function TimelineList({ list, rows, place, onLatest }: Props): ReactNode 
         maintainScrollAtEnd={follows && !stretch.hasLater && !hadLater}
         initialScrollAtEnd={index < 0}
         initialScrollIndex={index < 0 ? undefined : { index, viewPosition }}
-        onUserScroll={() => settled || remember(seen.topId)}
+        onUserScroll={() => settled || setScrolled(true)}
         onReady={watchBottom}
         onViewableItemsChanged={({ viewableItems }) => {
           const stored = viewableItems.filter(({ item }) => !item.pending);

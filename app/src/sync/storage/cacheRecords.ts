@@ -9,7 +9,7 @@ export const CACHE_CAPS = {
   /** In characters, at up to 3 bytes each. */
   allRooms: 1_900_000,
   roomBytes: 1_900_000,
-  timelineBytes: 300_000,
+  timelineBytes: 600_000,
   messages: 200,
   listedRooms: 300,
 } as const;
