@@ -25,7 +25,7 @@ try {
   await host.call('PUT', `${room.path}/read`, { messageId: last.body.id });
 
   const pictures: Record<string, BrowserContextOptions> = {
-    wide: { viewport: { width: 1360, height: 844 }, colorScheme: 'dark' },
+    wide: { viewport: { width: 1360, height: 880 }, colorScheme: 'dark' },
     phone: { ...PHONE, colorScheme: 'light' },
   };
   for (const [name, device] of Object.entries(pictures)) {
