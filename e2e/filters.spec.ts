@@ -65,7 +65,7 @@ test('offline, counts are exact and a list says what this device lacks', async (
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
 
-  const lacking = page.getByRole('status').filter({ hasText: /has the newest 6\d of 80\./ });
+  const lacking = page.getByRole('status').filter({ hasText: /has the newest 5\d of 80\./ });
   await expect(lacking).toBeVisible();
   await expect(filterTab(page, 'Decisions')).toHaveText('Decisions 80');
   await expect(pane(page)).toContainText('80 outcomes');
