@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
+import getPort from 'get-port';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { version } from '../../package.json';
 import { caller, meeting, must, until } from '../testing';
@@ -62,6 +63,19 @@ describe('a running server', () => {
     expect(server.output()).toContain(server.url);
     const { PORT } = server.env;
     expect(await command([], { PORT })).toEqual(refusal(`Port ${PORT} is already in use`));
+  });
+
+  test('carries on when its codes or its log can no longer be written', async () => {
+    const SMTP_URL = `smtp://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
+    const [printing, logging] = [await serve(), await serve({ SMTP_URL, MAIL_FROM: 'a@b.test' })];
+    const ask = (server) => server.call('POST', '/auth/code', { body: { email: 'a@b.test' } });
+    printing.closeOutput();
+    logging.closeOutput();
+    for (let n = 0; n < 3; n++) {
+      must(await ask(printing), 202);
+      must(await ask(logging), 503);
+    }
+    expect([await printing.stop(), await logging.stop()]).toEqual([0, 0]);
   });
 
   test('answers a waiting poll on SIGTERM, exits cleanly and keeps its data', async () => {

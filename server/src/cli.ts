@@ -35,6 +35,9 @@ The package's docs/ folder has the rest.`;
 const BUILT_WEB_APP = join(import.meta.dirname, 'web');
 
 async function serve(): Promise<void> {
+  // Unheard, a line that can't be written, as on a full disk, would end the process.
+  for (const output of [process.stdout, process.stderr]) output.on('error', () => {});
+
   const settings = readSettings();
   const webDir = settings.webDir ?? (existsSync(BUILT_WEB_APP) ? BUILT_WEB_APP : undefined);
   const server = await startServer({ ...settings, webDir });

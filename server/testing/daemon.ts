@@ -61,6 +61,12 @@ export class Daemon {
     this.child?.kill(signal);
   }
 
+  /** From here on the program's writes to stdout and stderr fail. */
+  closeOutput() {
+    this.child?.stdout?.destroy();
+    this.child?.stderr?.destroy();
+  }
+
   async restart(signal?: NodeJS.Signals) {
     await this.stop(signal);
     await this.start();

@@ -32,6 +32,7 @@ export async function startServerProcess(options: ServerProcessOptions = {}) {
     env: env as Record<string, string>,
     pid: () => daemon.pid,
     output: () => daemon.output,
+    closeOutput: () => daemon.closeOutput(),
     start: () => daemon.start(),
     stop: (signal?: NodeJS.Signals) => daemon.stop(signal),
     restart: (signal?: NodeJS.Signals) => daemon.restart(signal),
