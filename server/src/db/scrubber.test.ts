@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -35,6 +36,7 @@ async function afterLargeErasure() {
     holds: (word: string) =>
       [file, `${file}-wal`].some((path) => readFileSync(path).includes(word)),
     isCompact: () => statSync(file).size < MB,
+    logBytes: () => statSync(`${file}-wal`).size,
     async stayBusy(ms: number) {
       for (let passed = 0; passed < ms; passed += 4 * MINUTE) {
         await run('select 1');
@@ -73,5 +75,25 @@ test('a restart neither forgets the compaction nor puts it off', async () => {
   await database.restart();
   expect(database.isCompact()).toBe(false);
   await database.stayBusy(12 * HOUR);
+  expect(database.isCompact()).toBe(true);
+});
+
+test('a compaction that fails leaves neither the text nor its own pages in the log', async () => {
+  const database = await afterLargeErasure();
+  const vacuum = vi.spyOn(Sqlite.prototype, 'exec').mockImplementation(function () {
+    this.prepare(`insert into notes values (zeroblob(${MB / 8}))`).run();
+    throw new Sqlite.SqliteError('database or disk is full', 'SQLITE_FULL');
+  });
+  onTestFinished(() => vacuum.mockRestore());
+  vi.setSystemTime(Date.now() + 24 * HOUR);
+
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(database.holds('GONE')).toBe(false);
+  await vi.advanceTimersByTimeAsync(5 * MINUTE);
+  expect(vacuum).toHaveBeenCalledTimes(2);
+  expect(database.logBytes()).toBe(0);
+
+  vacuum.mockRestore();
+  await vi.advanceTimersByTimeAsync(5 * MINUTE);
   expect(database.isCompact()).toBe(true);
 });

@@ -74,15 +74,21 @@ export class Scrubber {
   }
 
   private scrub(): void {
-    if (this.shouldCompact()) {
-      this.database.exec('vacuum');
-      this.database.pragma('user_version = 0');
-      this.logHoldsText = true;
+    try {
+      if (this.shouldCompact()) this.compact();
+    } finally {
+      // The log is busy while a backup reads from it.
+      this.logHoldsText &&= this.readPragma('wal_checkpoint(truncate)') === 1;
     }
-    // The log is busy while a backup reads from it.
-    this.logHoldsText &&= this.readPragma('wal_checkpoint(truncate)') === 1;
     if (this.logHoldsText) this.runIn(RETRY_MS);
     else if (this.owedSince() !== undefined) this.runIn(QUIET_MS);
+  }
+
+  /** It copies the database into the log, so one that runs out of space leaves the disk full. */
+  private compact(): void {
+    this.logHoldsText = true;
+    this.database.exec('vacuum');
+    this.database.pragma('user_version = 0');
   }
 
   private shouldCompact(): boolean {
