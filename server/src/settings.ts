@@ -25,13 +25,16 @@ const url = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 const webUrl = url(/^https?$/, 'https://meet.example.com');
 const file = z.string().refine(existsSync, 'must name a file that exists');
-const pem = z.union([z.string().includes('-----BEGIN'), file.transform(readText)], {
-  error: 'must be a PEM key or the path of one',
-});
-const proxy = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
-  { error: 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8' },
-);
+const pem = z
+  .string()
+  .overwrite(readIfFile)
+  .includes('-----BEGIN', 'must be a PEM key, or the path of one that the server can read');
+const proxy = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+    { error: 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8' },
+  )
+  .refine((range) => !range.endsWith('/0'), 'must not cover every address: name your proxies');
 
 const environment = z.object({
   PORT: z.coerce
@@ -75,8 +78,12 @@ const environment = z.object({
 
 type Environment = z.infer<typeof environment>;
 
-function readText(path: string): string {
-  return readFileSync(path, 'utf8');
+function readIfFile(pathOrText: string): string {
+  try {
+    return readFileSync(pathOrText, 'utf8');
+  } catch {
+    return pathOrText;
+  }
 }
 
 /** The value of a setting that another one depends on. */
