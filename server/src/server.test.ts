@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, test, vi } from 'vitest';
 import { meeting, must, startTestServer, until } from '../testing';
@@ -12,6 +13,12 @@ test('keeps rooms and sessions across a restart', async () => {
   const before = await room.state();
   await server.restart();
   expect(await room.state()).toEqual(before);
+});
+
+test('only their owner can read the files of a new database, in a folder that was there', async () => {
+  const { DATA_DIR } = (await ownTestServer({ onDisk: true })).env;
+  const modes = readdirSync(DATA_DIR).map((name) => statSync(join(DATA_DIR, name)).mode & 0o777);
+  expect(modes).toEqual([0o600, 0o600, 0o600]);
 });
 
 test('on closing, ends polls and sockets and finishes the writes under way', async () => {

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { describeCause, StartupError } from '../startup-error';
@@ -11,7 +11,10 @@ export async function openStore({ databaseUrl, dataDir }: Settings, log: Log): P
   try {
     if (databaseUrl) return await openPostgres(databaseUrl, log);
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return await openSqlite(databaseFile(dataDir), log);
+    const file = databaseFile(dataDir);
+    // SQLite would let every local user read it, and gives its log the same mode.
+    if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+    return await openSqlite(file, log);
   } catch (error) {
     if (error instanceof StartupError) throw error;
     const place = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
