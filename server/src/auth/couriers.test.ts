@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { must } from '../../testing';
+import { must, times } from '../../testing';
 import { ownTestServer } from '../../testing/vitest';
 
 const email = 'reader@example.test';
@@ -32,7 +32,7 @@ async function withMailServer(behaviour = {}) {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
   const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  const env = { SMTP_URL, MAIL_FROM: 'Meetings <meet@example.test>' };
+  const env = { SMTP_URL, MAIL_FROM: 'Meetings <meet@example.test>', RATE_LIMIT_FACTOR: '1' };
   const server = await ownTestServer({ realSignIn: true, env });
   const ask = (language = 'en') =>
     server.call('POST', '/auth/code', {
@@ -68,7 +68,11 @@ test('says so when the mail server refuses the address, and logs no address', as
   expect(server.output()).not.toContain(email);
 });
 
-test('gives up on a mail server that hangs', async () => {
-  const { ask } = await withMailServer({ onConnect() {} });
-  must(await ask(), 503, 'unavailable');
+test('gives up on a mail server that hangs, and once it is back mails those who kept trying', async () => {
+  let hangs = true;
+  const { inbox, ask } = await withMailServer({ onConnect: (_session, greet) => hangs || greet() });
+  for (const answer of await times(10, () => ask())) must(answer, 503, 'unavailable');
+  hangs = false;
+  must(await ask(), 202);
+  expect(inbox).toHaveLength(1);
 });

@@ -35,13 +35,20 @@ function networkOf({ ip }: FastifyRequest): string {
 export const authRoutes: Routes = async (app, { services: { store, limits, hub, signIn } }) => {
   app.post('/auth/code', { schema: { body: z.object({ email }) } }, async (request, reply) => {
     const network = networkOf(request);
+    const address = hashSecret(request.body.email);
     await limits.take('codesForNetwork', network);
-    await limits.take('codesForEmail', hashSecret(request.body.email)).catch(async (error) => {
+    await limits.take('codesForEmail', address).catch(async (error) => {
       // One person pressing again and again must not use up their office's share.
       await limits.giveBack('codesForNetwork', network);
       throw error;
     });
-    const delivery = await signIn.sendCode(request.body.email, languageOf(request));
+    const delivery = await signIn
+      .sendCode(request.body.email, languageOf(request))
+      .catch(async (error) => {
+        // Trying again during an outage must not lock the address out after it.
+        await limits.giveBack('codesForEmail', address);
+        throw error;
+      });
     return reply.code(202).send({ delivery });
   });
 
