@@ -93,6 +93,22 @@ test.each([
   expect(await rowsMentioning(server, [WORDS, person.user.id])).toEqual([]);
 });
 
+test('an account whose deletion is cut short gets no new room, which would go with it', async () => {
+  const { server, member } = await longMeeting();
+  const { code } = await meeting(server, 0);
+  failWritesOnce(server, async () => true);
+  must(await member.call('DELETE', '/api/me'), 503);
+  server.faults.failing = false;
+
+  const room = { title: 'Doomed', agenda: [{ title: 'Scope' }] };
+  for (const answer of [
+    await member.call('POST', '/api/rooms', room),
+    await member.call('POST', '/api/join', { code }),
+  ]) {
+    expect(must(answer, 400).message).toMatch(/being deleted/);
+  }
+});
+
 test('what its author posts during a long erasure goes too, and marked messages stay', async () => {
   const { server, room, member, ids, left } = await longMeeting();
   must(await room.mark(room.host, ids[0], { type: 'decision' }), 200);

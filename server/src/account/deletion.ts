@@ -1,16 +1,14 @@
 import type { Db } from '../db/schema';
-import type { Store } from '../db/store';
 import { ignoreNotFound } from '../http/errors';
 import { deleteRoom, finishDeletion } from '../rooms/deletion';
 import type { Services } from '../services';
-import { requireUser } from '../users/queries';
 import { eraseParticipant } from './erasure';
 
 type Ties = Record<'hosted' | 'joined', { roomId: string }[]>;
 
-/** Deletes the user if no room knows them any more. Otherwise gives the rooms that do. */
-async function deleteUnlessTied(store: Store, db: Db, userId: string): Promise<Ties | undefined> {
-  const { email } = await requireUser(db, userId, { lock: true });
+/** Gives the rooms that know the user. From this commit on, `lockUser` lets no other be added. */
+async function beginDeletion(db: Db, userId: string): Promise<Ties> {
+  await db.updateTable('users').set({ deleting: 1 }).where('id', '=', userId).execute();
   const hosted = await db
     .selectFrom('rooms')
     .select('id as roomId')
@@ -22,34 +20,26 @@ async function deleteUnlessTied(store: Store, db: Db, userId: string): Promise<T
     .where('userId', '=', userId)
     .where('role', '!=', 'host')
     .execute();
-  if (hosted.length + joined.length > 0) {
-    await db.updateTable('users').set({ deleting: 1 }).where('id', '=', userId).execute();
-    return { hosted, joined };
-  }
-
-  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
-  // Sessions, push tokens and blocks go with it, by cascade.
-  await db.deleteFrom('users').where('id', '=', userId).execute();
-  store.scrub();
-  return undefined;
+  return { hosted, joined };
 }
 
-/**
- * The account goes last, so a deletion that fails halfway can be taken up again. It repeats until no
- * room is left, since another device may join or create one meanwhile.
- */
+/** The account goes last, so a deletion that fails halfway can be taken up again. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const { store, hub } = services;
-  for (;;) {
-    const ties = await store.write((db) => deleteUnlessTied(store, db, userId));
-    if (!ties) break;
-    for (const { roomId } of ties.hosted) {
-      await deleteRoom(services, { roomId, userId }).catch(ignoreNotFound);
-      // Its host doesn't find a room whose deletion has already begun.
-      await finishDeletion(services, roomId);
-    }
-    for (const { roomId } of ties.joined) await eraseParticipant(services, { roomId, userId });
+  const { hosted, joined } = await store.write((db) => beginDeletion(db, userId));
+  for (const { roomId } of hosted) {
+    await deleteRoom(services, { roomId, userId }).catch(ignoreNotFound);
+    // Its host doesn't find a room whose deletion has already begun.
+    await finishDeletion(services, roomId);
   }
+  for (const { roomId } of joined) await eraseParticipant(services, { roomId, userId });
+  await store.write(async (db) => {
+    const email = db.selectFrom('users').select('email').where('id', '=', userId);
+    await db.deleteFrom('signInCodes').where('email', 'in', email).execute();
+    // Sessions, push tokens and blocks go with it, by cascade.
+    await db.deleteFrom('users').where('id', '=', userId).execute();
+    store.scrub();
+  });
   hub.disconnectUser(userId);
 }
 

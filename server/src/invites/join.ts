@@ -8,7 +8,7 @@ import { changeAnyRoom, changeRoom } from '../rooms/change';
 import type { RoomChange } from '../rooms/room-change';
 import { roomState } from '../rooms/state';
 import type { Services } from '../services';
-import { requireUser } from '../users/queries';
+import { lockUser } from '../users/queries';
 import { isOpen } from './queries';
 
 /** The same for a code that is unknown, expired, used, revoked or rotated. */
@@ -70,7 +70,7 @@ export function admitAgent(services: Services, agent: AgentAccess): Promise<void
 /** Someone who left or was removed comes back as the same participant. */
 async function seat(change: RoomChange, userId: string): Promise<Participant> {
   const { db, room, now } = change;
-  const { displayName: name } = await requireUser(db, userId, { lock: true });
+  const { displayName: name } = await lockUser(db, userId);
   const former = await findParticipantOf(db, room.id, userId);
   const fresh = { name, state: 'active', readSeq: room.version, joinedAt: now } as const;
   return former

@@ -1,7 +1,7 @@
 import type { Block } from '@meeting/core';
 import type { Db, ParticipantRow } from '../db/schema';
 import { ApiError, notFound } from '../http/errors';
-import { NEW_USER_NAME, requireUser } from '../users/queries';
+import { lockUser, NEW_USER_NAME } from '../users/queries';
 
 type Target = Pick<ParticipantRow, 'id' | 'userId' | 'roomId'>;
 
@@ -22,7 +22,7 @@ function requireTarget(db: Db, userId: string, participantId: string): Promise<T
 export async function block(db: Db, userId: string, participantId: string): Promise<void> {
   const target = await requireTarget(db, userId, participantId);
   if (target.userId === userId) throw new ApiError('invalid_request', "You can't block yourself.");
-  await requireUser(db, userId, { lock: true });
+  await lockUser(db, userId);
   const blockedElsewhere = await db
     .selectFrom('blocks')
     .select('blockedParticipantId')

@@ -10,7 +10,7 @@ import {
 import type { Db } from '../db/schema';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
-import { requireUser } from '../users/queries';
+import { lockUser, requireUser } from '../users/queries';
 import type { Access } from './access';
 import { replaceAgenda } from './agenda';
 import { requireSpace } from './capacity';
@@ -38,7 +38,7 @@ export function createRoom(
 }
 
 async function insertRoom(db: Db, hostId: string, title: string): Promise<string> {
-  await requireUser(db, hostId, { lock: true });
+  await lockUser(db, hostId);
   const hosted = await db
     .selectFrom('rooms')
     .select((eb) => eb.fn.countAll().as('count'))

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@meeting/core';
 import type { Db, UserRow } from '../db/schema';
-import { signedOut } from '../http/errors';
+import { ApiError, signedOut } from '../http/errors';
 
 export const NEW_USER_NAME = 'New user';
 
@@ -28,13 +28,17 @@ export function findOrCreateUser(db: Db, email: string): Promise<UserRow> {
     .executeTakeFirstOrThrow();
 }
 
-/** With `lock`, a rename or a deletion of the account waits for the caller's commit. */
-export async function requireUser(db: Db, id: string, { lock = false } = {}): Promise<User> {
-  const row = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .$if(lock, (query) => query.forNoKeyUpdate())
-    .executeTakeFirstOrThrow(signedOut);
-  return toUser(row);
+const selectUser = (db: Db, id: string) => db.selectFrom('users').selectAll().where('id', '=', id);
+
+export const requireUser = async (db: Db, id: string): Promise<User> =>
+  toUser(await selectUser(db, id).executeTakeFirstOrThrow(signedOut));
+
+/** For adding to an account: its rename or deletion waits for the caller's commit. */
+export async function lockUser(db: Db, id: string): Promise<User> {
+  const row = await selectUser(db, id).forNoKeyUpdate().executeTakeFirstOrThrow(signedOut);
+  if (!row.deleting) return toUser(row);
+  throw new ApiError(
+    'invalid_request',
+    'This account is being deleted. Delete it again to finish now, then sign in afresh.',
+  );
 }
