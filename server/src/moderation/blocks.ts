@@ -1,7 +1,7 @@
 import type { Block } from '@meeting/core';
 import type { Db, ParticipantRow } from '../db/schema';
 import { ApiError, notFound } from '../http/errors';
-import { lockUser, NEW_USER_NAME } from '../users/queries';
+import { keepUser, lockUser, NEW_USER_NAME } from '../users/queries';
 
 type Target = Pick<ParticipantRow, 'id' | 'userId' | 'roomId'>;
 
@@ -23,6 +23,7 @@ export async function block(db: Db, userId: string, participantId: string): Prom
   const target = await requireTarget(db, userId, participantId);
   if (target.userId === userId) throw new ApiError('invalid_request', "You can't block yourself.");
   await lockUser(db, userId);
+  if (target.userId) await keepUser(db, target.userId);
   const blockedElsewhere = await db
     .selectFrom('blocks')
     .select('blockedParticipantId')

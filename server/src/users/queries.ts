@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@meeting/core';
 import type { Db, UserRow } from '../db/schema';
-import { ApiError, signedOut } from '../http/errors';
+import { ApiError, notFound, signedOut } from '../http/errors';
 
 export const NEW_USER_NAME = 'New user';
 
@@ -41,4 +41,9 @@ export async function lockUser(db: Db, id: string): Promise<User> {
     'invalid_request',
     'This account is being deleted. Delete it again to finish now, then sign in afresh.',
   );
+}
+
+/** For referring to someone else's account, which then stays until the caller's commit. */
+export async function keepUser(db: Db, id: string): Promise<void> {
+  await selectUser(db, id).forKeyShare().executeTakeFirstOrThrow(notFound);
 }
