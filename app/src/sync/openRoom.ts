@@ -20,6 +20,7 @@ const MOST_HELD = 500;
 interface RoomHooks {
   readCached(): Promise<RoomCopy | null>;
   onCaughtUp(version: number): void;
+  onStartedOver(): void;
   onMissing(): void;
 }
 
@@ -86,9 +87,9 @@ export class OpenRoom {
     this.context.update((state) => withCopy(state, copy, arrived));
   }
 
-  private replace(state: RoomState): void {
+  private replace(state: RoomState, known?: RoomCopy): void {
     this.pager.restart();
-    this.commit(withSnapshot(this.copy, state), state.messages);
+    this.commit(withSnapshot(known, state), state.messages);
   }
 
   /** False if a gap keeps some events waiting. */
@@ -136,9 +137,17 @@ export class OpenRoom {
     const anchor = catchUpAnchor(this.copy);
     const state = await this.context.api.fetchRoom(this.id, anchor);
     if (this.isClosed) return;
-    if (anchor === undefined || state.reset) this.replace(state);
+    if (this.copy && state.room.version < this.copy.version) return this.startOver();
+    if (anchor === undefined || state.reset) this.replace(state, this.copy);
     else this.change((copy) => withCatchUp(copy, state), state.messages);
     this.readPosition.reconcile(state.readSeq);
     this.hooks.onCaughtUp(state.room.version);
+  }
+
+  /** A server that is behind the copy was restored from a backup, and will reuse its versions. */
+  private async startOver(): Promise<void> {
+    this.held = [];
+    this.replace(await this.context.api.fetchRoom(this.id));
+    this.hooks.onStartedOver();
   }
 }

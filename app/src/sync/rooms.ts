@@ -57,6 +57,8 @@ export class Rooms {
       new OpenRoom(this.context, roomId, {
         readCached: () => this.cache.readRoom(roomId),
         onCaughtUp: (version) => this.expect(roomId, version),
+        // The unread count was lowered by a read position that no longer holds.
+        onStartedOver: () => this.list.refresh.request(),
         onMissing: () => this.drop(roomId, 'gone'),
       });
     this.opened.delete(roomId);

@@ -87,6 +87,7 @@ export class RoomsList {
     const { context } = this;
     const { summaries, rooms, drafts } = context.state;
     const knownBefore = [...(summaries ?? []).map(({ id }) => id), ...Object.keys(rooms)];
+    const announcedBefore = new Map(this.announcedSeq);
     const { events, enteredOrLeft } = (this.meanwhile = { events: [], enteredOrLeft: new Set() });
     const answer = await context.api.listRooms().finally(() => (this.meanwhile = null));
     if (context.closed) return;
@@ -101,6 +102,10 @@ export class RoomsList {
       if (!kept.has(roomId)) this.hooks.onMissing(roomId);
     }
     context.update((state) => events.reduce(withListEvent, withList(state, listed)));
+    // A server that was restored from a backup numbers its messages again from there.
+    for (const { id, version } of answer) {
+      if (version < (announcedBefore.get(id) ?? 0)) this.announcedSeq.delete(id);
+    }
     this.hooks.onFetched();
   }
 

@@ -1,6 +1,6 @@
 export * from '../../../server/testing';
 // Under its own name, the app's lint rules would take it for a React hook.
-export { useTestServer as sharedTestServer } from '../../../server/testing/vitest';
+export { ownTestServer, useTestServer as sharedTestServer } from '../../../server/testing/vitest';
 export * from './deviceStorage';
 export * from './manualClock';
 export * from './network';

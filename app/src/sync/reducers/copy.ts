@@ -89,19 +89,20 @@ function headOf(copy: RoomCopy | undefined, state: RoomState) {
 }
 
 export function withCatchUp(copy: RoomCopy, state: RoomState): RoomCopy {
-  if (state.room.version < copy.version) return copy;
   return patch(withMessages(copy, state.messages), headOf(copy, state));
 }
 
+const unlessChanged = <Copy extends Message>(known: Copy, fetched: Copy): Copy =>
+  known.version === fetched.version ? known : fetched;
+
 /** A whole room replaces the loaded stretches, except what is newer than it. */
 export function withSnapshot(copy: RoomCopy | undefined, state: RoomState): RoomCopy {
-  if (copy && state.room.version < copy.version) return copy;
-  const messages = reuseEach(copy?.timeline.messages, state.messages, newer);
+  const messages = reuseEach(copy?.timeline.messages, state.messages, unlessChanged);
   const fresh: RoomCopy = {
     ...headOf(copy, state),
     timeline: reuse(copy?.timeline, { messages, hasEarlier: state.hasEarlier, hasLater: false }),
     excerpt: null,
-    marked: reuseEach(copy?.marked, state.marked.filter(isMarked), newer),
+    marked: reuseEach(copy?.marked, state.marked.filter(isMarked), unlessChanged),
   };
   return copy ? withEarlyMessages(fresh, [...copy.timeline.messages, ...copy.marked]) : fresh;
 }
