@@ -117,6 +117,19 @@ test('a 401 that another tab meets after the deletion is no lapse', async () => 
   expect(sessionOf(tab).lapsed).toBe(false);
 });
 
+test('a tab that slept through a new sign-in joins it, and does not end it with its 401', async () => {
+  const { room, tab, token } = await offlineWithUnsentText();
+  must(await server.call('POST', '/auth/sign-out', { token }), 204);
+  const awake = await signedInTab(server, room.members[1]);
+  const record = awake.storage.items.get(SESSION_KEY);
+  tab.storage.items.set(SESSION_KEY, record);
+
+  await tab.signal('online');
+  expect(tab.storage.items.get(SESSION_KEY)).toBe(record);
+  expect(sessionOf(tab)).toEqual(sessionOf(awake));
+  expect(await storedBodies(room)).toEqual(['Cached']);
+});
+
 test('a typed server address is remembered, and cannot change under a token', async () => {
   const tab = await openTab('');
   expect(tab.session.setServerUrl('not an address')).toBe(false);

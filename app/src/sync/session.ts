@@ -52,7 +52,7 @@ export class Session {
   }
 
   apiFor(readAccess: () => Access): Api {
-    return createApi(createSend(readAccess, (token) => this.lapse(token)));
+    return createApi(createSend(readAccess, (token) => void this.lapse(token)));
   }
 
   restore(): Promise<void> {
@@ -104,9 +104,12 @@ export class Session {
     if (user) await quietly(wipeUser(this.device.storage, user.id));
   }
 
-  /** The server refused this token. */
-  lapse(token: string): void {
-    if (token === this.store.getState().token) void this.save('lapsed');
+  /** The server refused this token. A tab that slept may have missed the sign-in that replaced it. */
+  async lapse(token: string): Promise<void> {
+    const stored = await this.readStored();
+    if (token !== this.store.getState().token) return;
+    const isReplaced = stored !== null && stored !== 'lapsed' && stored.token !== token;
+    await (isReplaced ? this.adopt(stored) : this.save('lapsed'));
   }
 
   private async begin(): Promise<void> {
@@ -123,12 +126,16 @@ export class Session {
     void this.revokeSignedOutTokens();
   }
 
-  private async read(): Promise<void> {
-    const record = await readRecord<SessionRecord>(
+  private readStored(): Promise<SessionRecord> {
+    return readRecord<SessionRecord>(
       this.device.storage,
       SESSION_KEY,
       (data) => data === 'lapsed' || areStrings(data?.serverUrl, data?.token, data?.user.id),
     );
+  }
+
+  private async read(): Promise<void> {
+    const record = await this.readStored();
     // Another tab can meet its 401 just after this one ended the session on purpose.
     const { status, lapsed } = this.store.getState();
     const isLate = record === 'lapsed' && status === 'signedOut' && !lapsed;

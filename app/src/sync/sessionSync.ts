@@ -39,7 +39,7 @@ export function createSessionSync(
       openSocket: () => surroundings.openSocket({ serverUrl, token }),
       onArrival: (message, room) => listeners.forEach((listener) => listener(message, room)),
       onProfileChanged: () => void session.refreshUser(),
-      onUnauthorized: () => session.lapse(token),
+      onUnauthorized: () => void session.lapse(token),
     });
     launched.context.store.subscribe((state) => store.setState(state, true));
     void session.refreshUser();
