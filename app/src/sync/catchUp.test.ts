@@ -79,6 +79,21 @@ test('a flushed queue and a live message that land before the catch-up leave no 
   expect(tab.copy(room.id).marked).toMatchObject([{ body: 'old0' }]);
 });
 
+test('a request stuck on the old connection holds up neither the room nor the list', async () => {
+  const { room, tab } = await memberInRoom(server);
+  tab.network.answerFate = () => 'hold';
+  await tab.signal('foreground');
+  await tab.signal('offline');
+  await room.say(room.host, 'Missed');
+  tab.network.answerFate = () => 'pass';
+  await tab.signal('online');
+
+  await expectInStep(tab, room.id);
+  await expectListInStep(tab);
+  tab.network.release();
+  await expectInStep(tab, room.id);
+});
+
 test('too far behind, a device takes the newest stretch in place of its timeline', async () => {
   const { room, tab } = await memberInRoom(server);
   await tab.signal('offline');

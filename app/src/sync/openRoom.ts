@@ -11,7 +11,7 @@ import {
   withSnapshot,
 } from './reducers/copy';
 import { withCopy } from './reducers/rooms';
-import { Errand } from './retry';
+import { acrossReconnects, Errand } from './retry';
 import type { RoomCopy } from './state';
 
 /** Past this the oldest held events are let go, and the gap that leaves brings a catch-up. */
@@ -133,9 +133,13 @@ export class OpenRoom {
     if (cached && !this.copy) this.commit(cached, cached.timeline.messages);
   }
 
+  private ask(after?: string): Promise<RoomState> {
+    return acrossReconnects(this.context, () => this.context.api.fetchRoom(this.id, after));
+  }
+
   private async fetchMissed(): Promise<void> {
     const anchor = catchUpAnchor(this.copy);
-    const state = await this.context.api.fetchRoom(this.id, anchor);
+    const state = await this.ask(anchor);
     if (this.isClosed) return;
     if (this.copy && state.room.version < this.copy.version) return this.startOver();
     if (anchor === undefined || state.reset) this.replace(state, this.copy);
@@ -147,7 +151,7 @@ export class OpenRoom {
   /** A server that is behind the copy was restored from a backup, and will reuse its versions. */
   private async startOver(): Promise<void> {
     this.held = [];
-    this.replace(await this.context.api.fetchRoom(this.id));
+    this.replace(await this.ask());
     this.hooks.onStartedOver();
   }
 }

@@ -5,6 +5,7 @@ import type { OpenRoom } from './openRoom';
 import { patch } from './reducers/identity';
 import { withStretch } from './reducers/pages';
 import { newer, spans } from './reducers/sequence';
+import { acrossReconnects } from './retry';
 
 type Direction = 'earlier' | 'later';
 
@@ -89,11 +90,12 @@ export class Pager {
   }
 
   private async fetch(query: PageQuery, apply: (page: MessagePage) => void): Promise<void> {
+    const { context, room } = this;
     const meanwhile: Meanwhile = { messages: new Map(), wasReplaced: false };
     this.waiting.add(meanwhile);
     let page: MessagePage;
     try {
-      page = await this.context.api.fetchPage(this.room.id, query);
+      page = await acrossReconnects(context, () => context.api.fetchPage(room.id, query));
     } finally {
       this.waiting.delete(meanwhile);
     }

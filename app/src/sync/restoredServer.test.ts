@@ -32,16 +32,19 @@ async function aheadOfServer(lost: number) {
   return { room, tab };
 }
 
-test.each([0, 5])('a running app follows a server that lost marks and %i messages', async (lost) => {
-  const { room, tab } = await aheadOfServer(lost);
-  await tab.signal('online');
-  await expectInStep(tab, room.id);
+test.each([0, 5])(
+  'a running app follows a server that lost marks and %i messages',
+  async (lost) => {
+    const { room, tab } = await aheadOfServer(lost);
+    await tab.signal('online');
+    await expectInStep(tab, room.id);
 
-  await room.say(room.host, 'Afterwards');
-  await eventually(() => expect(tab.bodies(room.id)).toEqual(['kept0', 'kept1', 'Afterwards']));
-  await eventually(() => expectListInStep(tab));
-  expect(bodiesOf(tab.arrivals).at(-1)).toBe('Afterwards');
-});
+    await room.say(room.host, 'Afterwards');
+    await eventually(() => expect(tab.bodies(room.id)).toEqual(['kept0', 'kept1', 'Afterwards']));
+    await eventually(() => expectListInStep(tab));
+    expect(bodiesOf(tab.arrivals).at(-1)).toBe('Afterwards');
+  },
+);
 
 test('so does one that starts from its cache, with a message queued', async () => {
   const { room, tab } = await aheadOfServer(5);

@@ -13,6 +13,20 @@ export const isPassing = (error: unknown): error is ApiError =>
 export const retryDelayMs = (error: ApiError, failures: number): number =>
   error.retryAfterMs ?? Math.min(60, 2 ** failures) * 1000;
 
+/** For a read: asks again on reconnecting, since the first try may be stuck on the old connection. */
+export function acrossReconnects<Answer>(
+  { store }: SyncContext,
+  ask: () => Promise<Answer>,
+): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const attempt = (): void => void ask().finally(unsubscribe).then(resolve, reject);
+    const unsubscribe = store.subscribe(({ connection }, before) => {
+      if (connection === 'online' && before.connection === 'offline') attempt();
+    });
+    attempt();
+  });
+}
+
 /** A request that runs one at a time, however often it is asked for, and retries by itself. */
 export class Errand {
   private running: Promise<void> | null = null;

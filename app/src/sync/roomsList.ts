@@ -11,7 +11,7 @@ import {
   withListEvent,
   withReadPosition,
 } from './reducers/summaries';
-import { Errand } from './retry';
+import { acrossReconnects, Errand } from './retry';
 
 export type ArrivalListener = (message: Message, room: RoomSummary) => void;
 
@@ -89,7 +89,8 @@ export class RoomsList {
     const knownBefore = [...(summaries ?? []).map(({ id }) => id), ...Object.keys(rooms)];
     const announcedBefore = new Map(this.announcedSeq);
     const { events, enteredOrLeft } = (this.meanwhile = { events: [], enteredOrLeft: new Set() });
-    const answer = await context.api.listRooms().finally(() => (this.meanwhile = null));
+    const asking = acrossReconnects(context, () => context.api.listRooms());
+    const answer = await asking.finally(() => (this.meanwhile = null));
     if (context.closed) return;
 
     const isUndecided = ({ id }: RoomSummary) => enteredOrLeft.has(id);
