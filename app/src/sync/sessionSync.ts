@@ -8,7 +8,7 @@ import type { ArrivalListener } from './roomsList';
 import type { Session } from './session';
 import { INITIAL_STATE, type SyncState } from './state';
 
-export interface SessionSync {
+interface SessionSync {
   actions: SyncActions;
   start(): () => void;
   onMessageArrived(listener: ArrivalListener): () => void;

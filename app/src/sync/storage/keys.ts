@@ -9,7 +9,7 @@ export const REVOKE_PREFIX = 'meeting/revoke/';
  * Where a user's data lies decides how long it lives. `cache` can be evicted at any time; `unsent`
  * and `draft` outlast a 401; `cache`, `draft` and `setting` go with their room.
  */
-export type Shelf = 'cache' | 'draft' | 'setting' | 'unsent';
+type Shelf = 'cache' | 'draft' | 'setting' | 'unsent';
 
 const USERS_PREFIX = 'meeting/user/';
 

@@ -27,7 +27,7 @@ type Rest = [
 ];
 
 /** With no `rest`, the outcome is only counted. */
-export type OutcomeRow = [...head: Head, rest?: Rest];
+type OutcomeRow = [...head: Head, rest?: Rest];
 
 export const headOnly = ([seq, item, type, done]: OutcomeRow): Head => [seq, item, type, done];
 
