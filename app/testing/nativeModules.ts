@@ -50,3 +50,5 @@ jest.mock('expo-notifications', () => ({
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) {
   Reflect.deleteProperty(Intl, name);
 }
+Reflect.deleteProperty(Array.prototype, 'toSorted');
+for (const owner of [Object, Map]) Reflect.deleteProperty(owner, 'groupBy');

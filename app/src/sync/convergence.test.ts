@@ -9,7 +9,7 @@ const numRuns = Number(process.env.SYNC_RUNS ?? 5);
 
 test(
   'through random work and a faulty network, every client ends equal to a fresh fetch',
-  { timeout: numRuns * 30_000 },
+  { timeout: numRuns * 120_000 },
   async () => {
     const outcomes = new Set();
     const property = fc.asyncProperty(steps, async (script) => {

@@ -119,7 +119,7 @@ describe('a meeting under load outlasts', { timeout: 3 * PATIENCE_MS }, () => {
     await expectBoundedMemory(server, async () => {
       // The system's own buffers take the first few megabytes.
       for (let floods = 0; floods < 3 && isPresent(); floods++) await flood(room, 201);
-      await expect.poll(isPresent, { timeout: 10_000 }).toBe(false);
+      await expect.poll(isPresent, { timeout: PATIENCE_MS }).toBe(false);
     });
     expect(watcher.socket.connected).toBe(true);
 

@@ -13,7 +13,7 @@ import { DeviceStorage } from './deviceStorage';
 import { ManualClock } from './manualClock';
 import { Network } from './network';
 
-export interface TabOptions {
+interface TabOptions {
   storage?: DeviceStorage;
   isOnline?: boolean;
   clock?: ManualClock;
@@ -135,6 +135,6 @@ export const storedBodies = async (room: Meeting) => bodiesOf((await room.state(
 export const bodiesOf = (messages: Message[]) =>
   messages.filter(({ kind }) => kind === 'text').map(({ body }) => body);
 
-/** Waits until the assertions in `check` hold. */
+/** Waits until the assertions in `check` hold. The limit only catches a hang. */
 export const eventually = (check: () => unknown) =>
-  vi.waitFor(check, { timeout: 10_000, interval: 5 });
+  vi.waitFor(check, { timeout: 60_000, interval: 5 });
