@@ -8,7 +8,8 @@ import { summaryOf } from '@/sync/reducers/summaries';
 import type { RoomCopy } from '@/sync/state';
 import type { Anchor } from '@/utils/timelineRows';
 import { useIsForeground } from './useIsForeground';
-import { useIsOffline, useRoom, useRoomId } from './useRoom';
+import { useIsOffline } from './useIsOffline';
+import { useRoom, useRoomId } from './useRoom';
 import { RoomCaughtUpContext } from './useRoomLoad';
 
 /** After a drop in the connection, this many missed messages just arrive, with no unread line. */

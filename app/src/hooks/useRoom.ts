@@ -30,5 +30,3 @@ export const useIsBlocked = (participantId: string): boolean =>
 
 export const useActiveParticipants = (): Participant[] =>
   useRoom((copy) => copy.participants).filter(({ state }) => state === 'active');
-
-export const useIsOffline = (): boolean => useSync(({ connection }) => connection === 'offline');

@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState } from 'react';
 import { sync } from '@/stores/sync';
 import { useIsForeground } from './useIsForeground';
-import { useIsOffline } from './useRoom';
+import { useIsOffline } from './useIsOffline';
 
 export interface RoomLoad {
   /** False until the first load ends, while the room may be a stale copy from the cache. */

@@ -4,7 +4,8 @@ import { hasCode } from '@/api/errors';
 import { api } from '@/stores/session';
 import type { RoomCopy } from '@/sync/state';
 import { deviceTimeZone } from '@/utils/dates';
-import { useIsOffline, useRoom } from './useRoom';
+import { useIsOffline } from './useIsOffline';
+import { useRoom } from './useRoom';
 
 export interface Transcript {
   fileName: string;

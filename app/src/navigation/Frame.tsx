@@ -10,7 +10,7 @@ import { roomIdOf } from '@/config/routes';
 import { useArrivals } from '@/hooks/useArrivals';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLayout } from '@/hooks/useLayout';
-import { useIsOffline } from '@/hooks/useRoom';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRoomNews } from '@/hooks/useRoomNews';
 import { recoverFocus } from '@/platform/focus';
 import { onNotificationOpened } from '@/platform/notifications';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Spinner } from '@/components/controls';
 import { Page } from '@/components/frame/Page';
 import { RoomForm } from '@/components/room/RoomForm';
-import { useReadOnlyReason } from '@/hooks/useMarking';
+import { useReadOnlyReason } from '@/hooks/useReadOnly';
 import { useRoom } from '@/hooks/useRoom';
 import { RoomSettledContext } from '@/hooks/useRoomLoad';
 import { sync } from '@/stores/sync';

@@ -7,11 +7,16 @@ import { useCanMoveAgenda, useCountdown, useMoveAgenda } from '@/hooks/useAgenda
 import { useOutcomeHeads } from '@/hooks/useOutcomes';
 import { useRoom } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
-import { closeSheet } from '@/stores/sheet';
 import { SIZE } from '@/theme';
 import { outcomesUnder } from '@/utils/outcomes';
 
-function ItemLine({ item, currentIndex }: { item: AgendaItem; currentIndex: number }): ReactNode {
+interface LineProps {
+  item: AgendaItem;
+  currentIndex: number;
+  busy: boolean;
+}
+
+function ItemLine({ item, currentIndex, busy }: LineProps): ReactNode {
   const { t } = useTranslation();
   const count = outcomesUnder(useOutcomeHeads(), item).length;
   const countdown = useCountdown();
@@ -21,7 +26,7 @@ function ItemLine({ item, currentIndex }: { item: AgendaItem; currentIndex: numb
   const otherIcon = item.position <= currentIndex ? 'checkmark' : 'ellipse-outline';
   return (
     <>
-      <Icon name={running ? 'play' : otherIcon} size={16} colour={running ? 'action' : 'quiet'} />
+      <Icon name={running ? 'play' : otherIcon} size={16} colour={running ? 'action' : 'quiet'} busy={busy} />
       <Column gap={0} fill>
         <Row wrap style={styles.words}>
           <Text variant="detail" colour={current ? 'text' : 'quiet'}>
@@ -48,7 +53,7 @@ function ItemLine({ item, currentIndex }: { item: AgendaItem; currentIndex: numb
 }
 
 /** The whole agenda. The host of a live room can go to any item. */
-export function AgendaList(): ReactNode {
+export function AgendaList({ onMoved }: { onMoved?: () => void }): ReactNode {
   const agenda = useRoom((copy) => copy.agenda);
   const currentIndex = useRoom(({ room }) => room.currentAgendaIndex);
   const canMove = useCanMoveAgenda();
@@ -57,7 +62,8 @@ export function AgendaList(): ReactNode {
   return (
     <Column gap={0}>
       {agenda.map((item) => {
-        const line = <ItemLine item={item} currentIndex={currentIndex} />;
+        const busy = task.waitingFor === item.id;
+        const line = <ItemLine item={item} currentIndex={currentIndex} busy={busy} />;
         const shared = {
           'aria-current': item.position === currentIndex && ('step' as const),
           style: styles.item,
@@ -66,7 +72,8 @@ export function AgendaList(): ReactNode {
           <Touchable
             key={item.id}
             {...shared}
-            onPress={() => task.run(() => moveAgenda(item.position).then(closeSheet))}
+            aria-busy={busy}
+            onPress={() => task.run(() => moveAgenda(item.position), { name: item.id, onDone: onMoved })}
           >
             {line}
           </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReadingColumn } from '@/components/room/ReadingColumn';
-import { useReadOnlyReason } from '@/hooks/useMarking';
+import { useReadOnlyReason } from '@/hooks/useReadOnly';
 import { useRoomId } from '@/hooks/useRoom';
 import { useSync } from '@/stores/sync';
 import { ActivityLine } from './ActivityLine';

@@ -9,12 +9,14 @@ interface Props extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   size?: number;
   colour?: Colour;
+  busy?: boolean;
 }
 
-export function IconButton({ label, icon, size = 22, colour, style, ...rest }: Props): ReactNode {
+export function IconButton(props: Props): ReactNode {
+  const { label, icon, size = 22, colour, busy, style, ...rest } = props;
   return (
-    <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
-      <Icon name={icon} size={size} colour={colour} />
+    <Touchable aria-label={label} aria-busy={busy} style={[styles.button, style]} {...rest}>
+      <Icon name={icon} size={size} colour={colour} busy={busy} />
     </Touchable>
   );
 }

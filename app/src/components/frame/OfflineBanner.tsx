@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Text } from '@/components/controls';
-import { useIsOffline } from '@/hooks/useRoom';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { themedStyles } from '@/theme';
 
 export function OfflineBanner(): ReactNode {

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Text } from '@/components/controls';
+import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
 import { announce } from '@/platform/announce';
 import { hasKeyboard } from '@/platform/keys';
@@ -35,7 +36,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
           colour="action"
           label={offer.label}
           busy={task.busy}
-          onPress={() => task.run(() => offer.accept().then(hideToast))}
+          onPress={() => task.run(offer.accept, { onDone: hideToast })}
         />
       )}
     </SlideIn>
@@ -47,7 +48,10 @@ export function ToastHost({ overRoom }: { overRoom: boolean }): ReactNode {
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
   const { top, bottom } = useSafeAreaInsets();
-  const place = overRoom ? { top: top + SIZE.header + SIZE.control + 8 } : { bottom: bottom + 16 };
+  const { hasPane } = useLayout();
+  const place = overRoom
+    ? { top: top + SIZE.header + SIZE.control + 8, marginRight: hasPane ? SIZE.pane : 0 }
+    : { bottom: bottom + 16 };
   useEffect(() => {
     // Down there, a keyboard on the screen would cover it.
     if (toast && !overRoom && !hasKeyboard()) Keyboard.dismiss();
@@ -55,7 +59,7 @@ export function ToastHost({ overRoom }: { overRoom: boolean }): ReactNode {
   if (!toast) return null;
   return (
     <View style={[styles.lane, place]}>
-      <ToastBar key={toast.text} toast={toast} />
+      <ToastBar key={toast.id} toast={toast} />
     </View>
   );
 }

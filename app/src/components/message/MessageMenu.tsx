@@ -8,7 +8,8 @@ import { OutcomeSheet } from '@/components/outcome/OutcomeSheet';
 import { useRoomSheet } from '@/components/room/RoomScope';
 import { Menu, MenuItem, MenuRule } from '@/components/sheet';
 import { useCopy } from '@/hooks/useCopy';
-import { useMarking, useReadOnlyReason } from '@/hooks/useMarking';
+import { useMarking } from '@/hooks/useMarking';
+import { useReadOnlyReason } from '@/hooks/useReadOnly';
 import { useParticipant, useRoom } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { hasKeyboard } from '@/platform/keys';
@@ -39,10 +40,13 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
   const task = useTask();
 
   const disabled = readOnly !== null;
-  const finish = (work: () => Promise<void>) => () => task.run(() => work().then(closeSheet));
+  const finishing = (name: string, work: () => Promise<void>) => ({
+    busy: task.waitingFor === name,
+    onPress: () => task.run(work, { name, onDone: closeSheet }),
+  });
   const mark = {
-    decision: finish(markDecision),
-    action: () => openSheet(<OutcomeSheet message={message} initialType="action" />),
+    decision: finishing('decision', markDecision),
+    action: { onPress: () => openSheet(<OutcomeSheet message={message} initialType="action" />) },
   };
   const block = async (): Promise<void> => {
     await sync.setBlocked(participantId, true);
@@ -80,7 +84,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
           {...OUTCOME_LOOK[type]}
           label={t(`outcome.mark.${type}`)}
           disabled={disabled}
-          onPress={mark[type]}
+          {...mark[type]}
         />
       ))}
       {outcome && (
@@ -95,7 +99,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
             icon="close-circle-outline"
             label={t('outcome.clear')}
             disabled={disabled}
-            onPress={finish(clear)}
+            {...finishing('clear', clear)}
           />
         </>
       )}
@@ -107,7 +111,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
           onPress={onShowInContext}
         />
       )}
-      <MenuItem icon="copy-outline" label={t('common.copy')} onPress={finish(() => copy(body))} />
+      <MenuItem icon="copy-outline" label={t('common.copy')} {...finishing('copy', () => copy(body))} />
       {!mine && (
         <>
           <MenuItem
@@ -115,7 +119,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
             label={t('message.report')}
             onPress={() => openSheet(<ReportSheet message={message} />)}
           />
-          <MenuItem icon="ban-outline" label={t('message.block')} onPress={finish(block)} />
+          <MenuItem icon="ban-outline" label={t('message.block')} {...finishing('block', block)} />
         </>
       )}
     </Menu>

@@ -27,10 +27,11 @@ export function MessageTools({ message, task, onMenu }: Props): ReactNode {
         <Touchable
           key={type}
           aria-label={t(`outcome.mark.${type}`)}
+          aria-busy={task.waitingFor === type}
           onPress={() => mark(type)}
           style={styles.tool}
         >
-          <Icon name={OUTCOME_LOOK[type].icon} size={15} colour="quiet" />
+          <Icon name={OUTCOME_LOOK[type].icon} size={15} colour="quiet" busy={task.waitingFor === type} />
           <Text variant="small">{t(`outcome.${type}`)}</Text>
         </Touchable>
       ))}
@@ -47,7 +48,8 @@ export function MessageTools({ message, task, onMenu }: Props): ReactNode {
 
 const useStyles = themedStyles(({ raised, line }) => ({
   bar: {
-    marginVertical: -6,
+    marginTop: -9,
+    marginBottom: -3,
     borderWidth: 1,
     borderColor: line,
     borderRadius: RADIUS.control,

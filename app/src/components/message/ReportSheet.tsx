@@ -15,20 +15,17 @@ export function ReportSheet({ message }: { message: Message }): ReactNode {
   const { check, ...note } = useTextField('reportNote', { optional: true });
   const task = useTask();
 
+  const thank = (): void =>
+    openSheet(
+      <Sheet title={t('report.sent')} body={t('report.sentBody')}>
+        <Button label={t('common.done')} onPress={closeSheet} />
+      </Sheet>,
+    );
   const submit = (): void => {
     setTried(true);
     if (!check() || !reason) return;
-    task.run(async () => {
-      await api.report(message.roomId, message.id, {
-        reason,
-        note: note.value.trim() || undefined,
-      });
-      openSheet(
-        <Sheet title={t('report.sent')} body={t('report.sentBody')}>
-          <Button label={t('common.done')} onPress={closeSheet} />
-        </Sheet>,
-      );
-    });
+    const report = { reason, note: note.value.trim() || undefined };
+    task.run(() => api.report(message.roomId, message.id, report), { onDone: thank });
   };
 
   return (

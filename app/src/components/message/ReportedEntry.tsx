@@ -28,14 +28,16 @@ export function ReportedEntry({ message, reports, onVerdict }: Props): ReactNode
       <Row wrap>
         <Button
           label={hidden ? t('report.restore') : t('report.keep')}
-          onPress={() => task.run(() => onVerdict(false))}
+          busy={task.waitingFor === 'show'}
+ onPress={() => task.run(() => onVerdict(false), { name: 'show' })}
           style={styles.button}
         />
         {reports.length > 0 && (
           <Button
             colour="danger"
             label={hidden ? t('report.keepHidden') : t('report.hide')}
-            onPress={() => task.run(() => onVerdict(true))}
+            busy={task.waitingFor === 'hide'}
+ onPress={() => task.run(() => onVerdict(true), { name: 'hide' })}
             style={styles.button}
           />
         )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton } from '@/components/controls';
 import { MessageTouchContext } from '@/components/message/MessageTouch';
-import { useWhileLive } from '@/hooks/useMarking';
+import { useWhileLive } from '@/hooks/useReadOnly';
 import type { Task } from '@/hooks/useTask';
 import { sync } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
@@ -22,14 +22,13 @@ function ActionTick({ message, task }: Props): ReactNode {
   const { t } = useTranslation();
   const { done } = message.outcome;
   const tick = (to: boolean): Promise<void> => sync.tickOutcome(message.roomId, message.id, to);
-  const { off, onPress } = useWhileLive(() =>
-    task.run(async () => {
-      await tick(!done);
-      // A ticked item leaves the open lists, so this is the way back.
-      if (!done)
-        showToast(t('outcome.ticked'), { label: t('common.undo'), accept: () => tick(false) });
-    }),
-  );
+  const toggle = async (): Promise<void> => {
+    await tick(!done);
+    // A ticked item leaves the open lists, so this is the way back.
+    if (!done)
+      showToast(t('outcome.ticked'), { label: t('common.undo'), accept: () => tick(false) });
+  };
+  const { off, onPress } = useWhileLive(() => task.run(toggle, { name: 'tick' }));
   return (
     <IconButton
       role="checkbox"
@@ -38,6 +37,7 @@ function ActionTick({ message, task }: Props): ReactNode {
       icon={done ? 'checkbox' : 'square-outline'}
       size={MARK_SIZE}
       colour={off || done ? 'quiet' : 'action'}
+      busy={task.waitingFor === 'tick'}
       onPress={onPress}
       onLongPress={use(MessageTouchContext).onLongPress}
       style={styles.tick}

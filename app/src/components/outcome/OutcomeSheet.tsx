@@ -41,7 +41,7 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
     if (!check() || lacksAssignee || halfTypedDate) return;
     const action = type === 'action' && { assigneeParticipantId: assigneeId, dueDate };
     const input = { type, summary: summary.value.trim() || null, ...action };
-    task.run(() => sync.markOutcome(roomId, id, input).then(closeSheet));
+    task.run(() => sync.markOutcome(roomId, id, input), { onDone: closeSheet });
   };
 
   return (

@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls';
 import { MessageTouchContext } from '@/components/message/MessageTouch';
-import { useWhileLive } from '@/hooks/useMarking';
+import { useWhileLive } from '@/hooks/useReadOnly';
 import type { Task } from '@/hooks/useTask';
 import { themedStyles } from '@/theme';
 import { OUTCOME_LOOK } from './look';

@@ -10,6 +10,6 @@ export function useMark(message: Message, task: Task): (type: OutcomeType) => vo
   const { markDecision } = useMarking(message);
   return (type) =>
     type === 'decision'
-      ? task.run(markDecision)
+      ? task.run(markDecision, { name: type })
       : openSheet(<OutcomeSheet message={message} initialType="action" />);
 }

@@ -46,7 +46,8 @@ export function ParticipantRow({ participant }: { participant: Participant }): R
               variant="plain"
               label={t(`participants.${blockMove}`)}
               aria-label={t(`participants.${blockMove}Named`, { name })}
-              onPress={() => task.run(() => sync.setBlocked(id, !blocked))}
+              busy={task.waitingFor === blockMove}
+              onPress={() => task.run(() => sync.setBlocked(id, !blocked), { name: blockMove })}
             />
             {isHost && state === 'active' && (
               <Button

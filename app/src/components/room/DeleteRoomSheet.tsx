@@ -28,14 +28,15 @@ export function DeleteRoomSheet(): ReactNode {
       disabled={foldText(typed) !== foldText(title)}
       onConfirm={() => sync.deleteRoom(id, typed).then(goTo.rooms)}
     >
-      <Field
+      {(confirm) => (<Field
         ref={field}
         label={t('room.deleteField', { title })}
         autoCapitalize="none"
         autoCorrect={false}
         value={typed}
         onChangeText={setTyped}
-      />
+        onSubmitEditing={hasKeyboard() ? confirm : undefined}
+      />)}
     </Confirm>
   );
 }

@@ -49,10 +49,11 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
     setChecked(true);
     const agenda = filledItems(items);
     if (!check() || !agenda.every(isSoundItem)) return;
-    task.run(async () => {
-      const roomId = await onSave({ title: title.value, agenda: agenda.map(toItemInput) });
-      saved.current = true;
-      goTo.room(roomId);
+    task.run(() => onSave({ title: title.value, agenda: agenda.map(toItemInput) }), {
+      onDone(roomId) {
+        saved.current = true;
+        goTo.room(roomId);
+      },
     });
   };
 

@@ -47,6 +47,7 @@ export function RoomHeader({ onBack }: { onBack?: () => void }): ReactNode {
   const moveAgenda = useMoveAgenda();
   const openSheet = useRoomSheet();
   const task = useTask();
+  const moving = task.waitingFor === 'next';
   return (
     <>
       <Header onBack={onBack}>
@@ -74,17 +75,18 @@ export function RoomHeader({ onBack }: { onBack?: () => void }): ReactNode {
         {canGoOn && (
           <Touchable
             aria-label={t('agenda.nextItem')}
-            onPress={() => task.run(() => moveAgenda(number))}
+            aria-busy={moving}
+            onPress={() => task.run(() => moveAgenda(number), { name: 'next' })}
             style={styles.next}
           >
             {cramped ? (
-              <Icon name="play-skip-forward-outline" colour="action" />
+              <Icon name="play-skip-forward-outline" colour="action" busy={moving} />
             ) : (
               <>
                 <Text variant="detail" colour="action">
                   {hasSidebar ? t('agenda.nextItem') : t('agenda.next')}
                 </Text>
-                <Icon name="chevron-forward" size={14} colour="action" />
+                <Icon name="chevron-forward" size={14} colour="action" busy={moving} />
               </>
             )}
           </Touchable>

@@ -52,7 +52,8 @@ export function RoomMenu(): ReactNode {
           <MenuItem
             icon={icon}
             label={t(`moves.${move}`)}
-            onPress={() => task.run(() => sync.moveStatus(roomId, move).then(closeSheet))}
+            busy={task.waitingFor === move}
+            onPress={() => task.run(() => sync.moveStatus(roomId, move), { name: move, onDone: closeSheet })}
           />
           {status !== 'ended' && (
             <MenuItem

@@ -16,7 +16,7 @@ import {
 import { OfflineBanner } from '@/components/frame/OfflineBanner';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useLayout } from '@/hooks/useLayout';
-import { useIsOffline } from '@/hooks/useRoom';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTask } from '@/hooks/useTask';
 import { AboveKeyboard } from '@/platform/keyboard';
 import { sync, useSync } from '@/stores/sync';

@@ -12,7 +12,7 @@ export function BlockedList(): ReactNode {
   const request = useSWR('blocks', () => api.listBlocks());
   const task = useTask();
   const unblock = (participantId: string): void =>
-    task.run(() => sync.setBlocked(participantId, false).then(() => request.mutate()));
+    task.run(() => sync.setBlocked(participantId, false).then(() => request.mutate()), { name: participantId });
   return (
     <Section title={t('settings.blocked')} gap={0}>
       <Fetched request={request}>
@@ -28,6 +28,7 @@ export function BlockedList(): ReactNode {
                     variant="plain"
                     label={t('participants.unblock')}
                     aria-label={t('participants.unblockNamed', { name })}
+                    busy={task.waitingFor === participantId}
                     onPress={() => unblock(participantId)}
                   />
                 }

@@ -15,7 +15,8 @@ interface Props {
   danger?: boolean;
   disabled?: boolean;
   onConfirm: () => Promise<unknown>;
-  children?: ReactNode;
+  /** A field gets `confirm`, for its Enter key. */
+  children?: ReactNode | ((confirm: () => void) => ReactNode);
 }
 
 /** Asks first. It closes when the work succeeds, and otherwise says why it didn't. */
@@ -23,9 +24,12 @@ export function Confirm(props: Props): ReactNode {
   const { title, body, label, danger, disabled, onConfirm, children } = props;
   const { t } = useTranslation();
   const task = useTask();
+  const confirm = (): void => {
+    if (!disabled) task.run(onConfirm, { onDone: closeSheet });
+  };
   return (
     <Sheet title={title} body={body}>
-      {children}
+      {typeof children === 'function' ? children(confirm) : children}
       <ErrorText>{task.error}</ErrorText>
       <Row wrap>
         <Button label={t('common.cancel')} onPress={closeSheet} style={styles.button} />
@@ -35,7 +39,7 @@ export function Confirm(props: Props): ReactNode {
           colour={danger ? 'danger' : undefined}
           busy={task.busy}
           disabled={disabled}
-          onPress={() => task.run(() => onConfirm().then(closeSheet))}
+          onPress={confirm}
           style={styles.button}
         />
       </Row>

@@ -31,13 +31,14 @@ interface ItemProps {
   label: string;
   colour?: Colour;
   disabled?: boolean;
+  busy?: boolean;
   onPress: () => void;
 }
 
-export function MenuItem({ icon, label, colour, ...rest }: ItemProps): ReactNode {
+export function MenuItem({ icon, label, colour, busy, ...rest }: ItemProps): ReactNode {
   return (
-    <Touchable style={styles.item} {...rest}>
-      <Icon name={icon} colour={colour} />
+    <Touchable aria-busy={busy} style={styles.item} {...rest}>
+      <Icon name={icon} colour={colour} busy={busy} />
       <Text variant="label" colour={colour}>
         {label}
       </Text>
