@@ -71,7 +71,7 @@ test('offline, counts are exact and a list says what this device lacks', async (
   await expect(pane(page)).toContainText('80 outcomes');
   await chooseInRoomMenu(page, 'Assistant');
   await button(sheet(page), 'Enable').click();
-  await expect(page.getByRole('group', { name: '1 · Scope' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 · Scope', level: 3 })).toBeVisible();
   await expect(lacking).toBeVisible();
 
   await page.unroute('**/api/**');

@@ -91,7 +91,7 @@ for (const [way, { device, press, openMenu }] of Object.entries(HANDS)) {
     await expect(message(page, TASK)).toContainText('Mar 6');
     await chooseInRoomMenu(page, 'Assistant');
     await button(page, 'Enable').click();
-    await expect(page.getByRole('group', { name: '1 · Scope' })).toContainText('Mar 6');
+    await expect(page.getByRole('button', { name: TASK })).toContainText(['Mar 6', 'Mar 6']);
     await page.goto(`${path}/export`);
     await expect(page.getByTestId('export-preview')).toContainText('due 2027-03-06');
   });

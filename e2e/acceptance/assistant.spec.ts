@@ -35,11 +35,12 @@ test('Assistant consent', async ({ server, open }) => {
   await button(page, 'Enable the assistant').click();
   await confirm(page, 'Enable');
 
-  const group = (name) => page.getByRole('group', { name }).getByRole('button');
-  await expect(group('1 · Scope')).toContainText(['Team plans stay out.', 'Write the notes.']);
-  await expect(group('2 · Date')).toContainText(['Book the demo.']);
-  await expect(group('Member 1')).toContainText(['Book the demo.', 'Write the notes.']);
-  await expect(group('Member 1').first()).not.toContainText('Member 1');
+  const outcomes = page.getByRole('main').getByRole('button', { name: /\./ });
+  await expect(page.getByRole('heading', { level: 3 }).or(outcomes)).toHaveText([
+    ...['1 · Scope', /^Team plans stay out/, /^Write the notes.Member 1/],
+    ...['2 · Date', /^Book the demo.Member 1/],
+    ...['Member 1', /^Book the demo.(?!.*Member)/, /^Write the notes.(?!.*Member)/],
+  ]);
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 
   await button(page, 'Back').click();

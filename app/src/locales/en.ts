@@ -292,6 +292,7 @@ export const en = {
     me: '{{name}} (you)',
     current: 'In the room',
     former: 'No longer here',
+    seeAll: 'See all {{total}} participants',
     agentsRead: 'Agents in this room can read its whole history.',
     block: 'Block',
     unblock: 'Unblock',

@@ -284,6 +284,7 @@ export const zh: Translation = {
     me: '{{name}}（我）',
     current: '会议室成员',
     former: '已离开',
+    seeAll: '查看全部 {{total}} 位参与者',
     agentsRead: '会议室里的智能体可以读取全部历史消息。',
     block: '屏蔽',
     unblock: '取消屏蔽',

@@ -29,6 +29,19 @@ export function AssistantScreen(): ReactNode {
     if (known) askIfOff();
   }, [known]);
 
+  if (enabled) {
+    return (
+      <AssistantPreview>
+        <SwitchRow
+          label={t('assistant.on')}
+          hint={t('assistant.disableHint')}
+          on
+          onChange={() => task.run(disable)}
+        />
+        <ErrorText>{task.error}</ErrorText>
+      </AssistantPreview>
+    );
+  }
   return (
     <Page title={t('assistant.title')}>
       {enabled === false && (
@@ -39,18 +52,6 @@ export function AssistantScreen(): ReactNode {
         >
           <Button variant="main" label={t('assistant.turnOn')} onPress={askConsent} />
         </Placeholder>
-      )}
-      {enabled && (
-        <>
-          <SwitchRow
-            label={t('assistant.on')}
-            hint={t('assistant.disableHint')}
-            on
-            onChange={() => task.run(disable)}
-          />
-          <ErrorText>{task.error}</ErrorText>
-          <AssistantPreview />
-        </>
       )}
     </Page>
   );

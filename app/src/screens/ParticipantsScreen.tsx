@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Hint, Section } from '@/components/controls';
-import { Page } from '@/components/frame/Page';
+import { StyleSheet, View } from 'react-native';
+import { Button, Column, Hint, SectionTitle } from '@/components/controls';
+import { ListPage, PAGE_GAP } from '@/components/frame/Page';
 import { LeaveSheet } from '@/components/participants/LeaveSheet';
 import { ParticipantRow } from '@/components/participants/ParticipantRow';
 import { useRoomSheet } from '@/components/room/RoomScope';
@@ -12,35 +13,43 @@ export function ParticipantsScreen(): ReactNode {
   const participants = useRoom((copy) => copy.participants);
   const isHost = useIsHost();
   const openSheet = useRoomSheet();
-  const groups = [
+  const sections = [
     {
       title: t('participants.current'),
-      members: participants.filter(({ state }) => state === 'active'),
+      data: participants.filter(({ state }) => state === 'active'),
     },
     {
       title: t('participants.former'),
       // An agent whose token was voided before it connected was never here.
-      members: participants.filter(({ state, invited }) => state !== 'active' && !invited),
+      data: participants.filter(({ state, invited }) => state !== 'active' && !invited),
     },
-  ].filter(({ members }) => members.length > 0);
+  ].filter(({ data }) => data.length > 0);
   return (
-    <Page title={t('participants.title')}>
-      {groups.map(({ title, members }) => (
-        <Section key={title} title={title} gap={0}>
-          {members.map((participant) => (
-            <ParticipantRow key={participant.id} participant={participant} />
-          ))}
-        </Section>
-      ))}
-      <Hint>{t('participants.agentsRead')}</Hint>
-      {!isHost && (
-        <Button
-          icon="exit-outline"
-          colour="danger"
-          label={t('room.leave')}
-          onPress={() => openSheet(<LeaveSheet />)}
-        />
+    <ListPage
+      title={t('participants.title')}
+      sections={sections}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.header}>
+          <SectionTitle>{section.title}</SectionTitle>
+        </View>
       )}
-    </Page>
+      renderItem={({ item }) => <ParticipantRow participant={item} />}
+      renderSectionFooter={() => <View style={styles.gap} />}
+      ListFooterComponent={
+        <Column gap={PAGE_GAP}>
+          <Hint>{t('participants.agentsRead')}</Hint>
+          {!isHost && (
+            <Button
+              icon="exit-outline"
+              colour="danger"
+              label={t('room.leave')}
+              onPress={() => openSheet(<LeaveSheet />)}
+            />
+          )}
+        </Column>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: 8 }, gap: { height: PAGE_GAP } });

@@ -8,12 +8,18 @@ interface Props {
   children: ReactNode;
 }
 
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} variant="overline" colour="quiet">
+      {children}
+    </Text>
+  );
+}
+
 export function Section({ title, gap, children }: Props): ReactNode {
   return (
     <Column>
-      <Text role="heading" aria-level={2} variant="overline" colour="quiet">
-        {title}
-      </Text>
+      <SectionTitle>{title}</SectionTitle>
       <Column gap={gap}>{children}</Column>
     </Column>
   );

@@ -1,20 +1,22 @@
 import type { MarkedMessage, Participant } from '@meeting/core';
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AgendaList } from '@/components/agenda/AgendaList';
-import { Button, Hint, Row, Section } from '@/components/controls';
+import { Button, Column, Hint, Row, Section } from '@/components/controls';
 import { OutcomeLine } from '@/components/outcome/OutcomeLine';
 import { ParticipantName, usePresenceText } from '@/components/participants/ParticipantName';
 import { useOpenMessage } from '@/hooks/useOpenMessage';
 import { useOutcomeCount } from '@/hooks/useOutcomes';
-import { useActiveParticipants, useRoom } from '@/hooks/useRoom';
+import { useActiveParticipants, useRoom, useRoomId } from '@/hooks/useRoom';
 import { SIZE, themedStyles } from '@/theme';
 import { filterOutcomes, type OutcomeFilter } from '@/utils/outcomes';
 
 /** The pane lists the newest outcomes; a filter has them all. */
 const MOST_LISTED = 8;
+const MOST_ATTENDEES = 20;
 
 interface Props {
   onFilter: (filter: OutcomeFilter) => void;
@@ -61,11 +63,37 @@ function Attendee({ participant }: { participant: Participant }): ReactNode {
   );
 }
 
+function Attendees(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const roomId = useRoomId();
+  const participants = useActiveParticipants();
+  return (
+    <Section title={t('participants.title')}>
+      <Column gap={0}>
+        {participants.slice(0, MOST_ATTENDEES).map((participant) => (
+          <Attendee key={participant.id} participant={participant} />
+        ))}
+        {participants.length > MOST_ATTENDEES && (
+          <Button
+            variant="plain"
+            colour="action"
+            label={t('participants.seeAll', { total: participants.length })}
+            onPress={() => navigation.navigate('Participants', { roomId })}
+          />
+        )}
+      </Column>
+      {participants.some(({ kind }) => kind === 'agent') && (
+        <Hint>{t('participants.agentsRead')}</Hint>
+      )}
+    </Section>
+  );
+}
+
 /** The wide layout's right-hand pane. */
 export function RoomPane({ onFilter }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const participants = useActiveParticipants();
   const { top } = useSafeAreaInsets();
   return (
     <ScrollView
@@ -80,14 +108,7 @@ export function RoomPane({ onFilter }: Props): ReactNode {
       </Section>
       <Outcomes filter="decisions" onFilter={onFilter} />
       <Outcomes filter="open" onFilter={onFilter} />
-      <Section title={t('participants.title')} gap={0}>
-        {participants.map((participant) => (
-          <Attendee key={participant.id} participant={participant} />
-        ))}
-        {participants.some(({ kind }) => kind === 'agent') && (
-          <Hint>{t('participants.agentsRead')}</Hint>
-        )}
-      </Section>
+      <Attendees />
     </ScrollView>
   );
 }
