@@ -75,7 +75,7 @@ test('a host holds a whole meeting by keyboard', async ({ server, open }) => {
   await choose(page, 'Delete');
   await expect(field(page, 'Type “Launch review” to confirm')).toBeFocused();
   await page.keyboard.type('Launch review');
-  await pressInSheet(page, 'Delete');
+  await page.keyboard.press('Enter');
   await expect(page.getByText('No rooms yet')).toBeVisible();
 });
 

@@ -1,18 +1,18 @@
 import { expect, meeting, test } from './support';
 import { confirm, field } from './support/access';
 import { signedInState, watchForFaults } from './support/browser';
-import { CHROMIUM_ARGS, findChromium } from './support/chromium';
+import { launchOptions } from './support/chromium';
 import { toast } from './support/outcomes';
 import { button, chooseInRoomMenu, composer, message } from './support/room';
 
 // Under another name the same local server is no secure context, as on a LAN.
 const LAN_NAME = 'rooms.test';
-const args = [
-  ...CHROMIUM_ARGS,
-  '--no-proxy-server',
-  `--host-resolver-rules=MAP ${LAN_NAME} 127.0.0.1`,
-];
-test.use({ launchOptions: { executablePath: findChromium(), args } });
+test.use({
+  launchOptions: launchOptions(
+    '--no-proxy-server',
+    `--host-resolver-rules=MAP ${LAN_NAME} 127.0.0.1`,
+  ),
+});
 
 async function expectPasted(box, text) {
   await box.clear();

@@ -50,10 +50,7 @@ savePng('assets/splash.png', 1024, { scale: 0.64 });
 savePng('assets/notification-icon.png', 96, { scale: 0.92, ink: '#FFFFFF' });
 savePng('public/apple-touch-icon.png', 180, { scale: 0.7, corner: 0 });
 
-// Inline, because Chromium asks for a linked favicon again each time the address changes.
+// Also the web's splash. Inline, or Chromium would ask for it again at each change of address.
 const favicon = `data:image/svg+xml;base64,${btoa(draw({ scale: 0.84, corner: 22 }))}`;
 const page = join(APP, 'public/index.html');
-writeFileSync(
-  page,
-  readFileSync(page, 'utf8').replace(/(rel="icon"\s+href=")[^"]*/, `$1${favicon}`),
-);
+writeFileSync(page, readFileSync(page, 'utf8').replaceAll(/data:image\/svg[^"']*/g, favicon));

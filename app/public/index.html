@@ -39,8 +39,11 @@
       body {
         overflow: hidden;
       }
+      /* The splash, until the app covers it. */
       #root {
         display: flex;
+        background: url('data:image/svg+xml;base64,PHN2ZyB4bWxucz0iaHR0cDovL3d3dy53My5vcmcvMjAwMC9zdmciIHZpZXdCb3g9Ii01MCAtNTAgMTAwIDEwMCI+PHJlY3QgeD0iLTUwIiB5PSItNTAiIHdpZHRoPSIxMDAiIGhlaWdodD0iMTAwIiByeD0iMjIiIGZpbGw9IiMyNDI0MjQiLz48ZyB0cmFuc2Zvcm09InNjYWxlKDAuODQpIj48Y2lyY2xlIHI9IjI0IiBmaWxsPSIjRUZBMDRFIi8+PHJlY3QgeD0iLTEwIiB5PSItNTAiIHdpZHRoPSIyMCIgaGVpZ2h0PSIyMCIgcng9IjEwIiBmaWxsPSIjOEU5QTdDIiB0cmFuc2Zvcm09InJvdGF0ZSgwKSIvPjxyZWN0IHg9Ii0xMCIgeT0iLTUwIiB3aWR0aD0iMjAiIGhlaWdodD0iMjAiIHJ4PSI0LjUiIGZpbGw9IiM4RTlBN0MiIHRyYW5zZm9ybT0icm90YXRlKDYwKSIvPjxyZWN0IHg9Ii0xMCIgeT0iLTUwIiB3aWR0aD0iMjAiIGhlaWdodD0iMjAiIHJ4PSIxMCIgZmlsbD0iIzhFOUE3QyIgdHJhbnNmb3JtPSJyb3RhdGUoMTIwKSIvPjxyZWN0IHg9Ii0xMCIgeT0iLTUwIiB3aWR0aD0iMjAiIGhlaWdodD0iMjAiIHJ4PSI0LjUiIGZpbGw9IiM4RTlBN0MiIHRyYW5zZm9ybT0icm90YXRlKDE4MCkiLz48cmVjdCB4PSItMTAiIHk9Ii01MCIgd2lkdGg9IjIwIiBoZWlnaHQ9IjIwIiByeD0iMTAiIGZpbGw9IiM4RTlBN0MiIHRyYW5zZm9ybT0icm90YXRlKDI0MCkiLz48cmVjdCB4PSItMTAiIHk9Ii01MCIgd2lkdGg9IjIwIiBoZWlnaHQ9IjIwIiByeD0iNC41IiBmaWxsPSIjOEU5QTdDIiB0cmFuc2Zvcm09InJvdGF0ZSgzMDApIi8+PC9nPjwvc3ZnPgo=')
+          center / 72px no-repeat;
       }
       /* Lexend's weights are separate families, which must not be emboldened again. */
       * {

@@ -35,9 +35,13 @@ export function App(): ReactNode {
       <SafeAreaProvider>
         <SchemeContext value={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <View style={{ flex: 1, backgroundColor: PALETTES[scheme].canvas }}>
-            <ErrorBoundary FallbackComponent={Crash}>{ready && <SessionSwitch />}</ErrorBoundary>
-          </View>
+          {ready && (
+            <View style={{ flex: 1, backgroundColor: PALETTES[scheme].canvas }}>
+              <ErrorBoundary FallbackComponent={Crash}>
+                <SessionSwitch />
+              </ErrorBoundary>
+            </View>
+          )}
         </SchemeContext>
       </SafeAreaProvider>
     </PlatformRoot>

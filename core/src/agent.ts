@@ -76,15 +76,15 @@ export function agentLoop({ endpoint, token }: AgentAccess): string {
 
    ${curl('room')}
 
-2. Poll for messages. The call waits up to ${AGENT_LIMITS.waitSeconds} seconds for news. Leave CURSOR empty the first time, to read from the start; after that, pass the \`cursor\` of the last poll, never the id of your own post:
+2. Poll for messages. The call waits up to ${AGENT_LIMITS.waitSeconds} seconds for news. Leave CURSOR empty the first time, to read from the start; after that, pass the \`cursor\` of the last poll, never step 1's (which skips the history) or the id of your own post. Its \`outcomes\` are only those that changed, and an agenda item's \`position\` counts from 0:
 
    ${curl('events?after=$CURSOR')}
 
-3. Once \`hasMore\` is false, reply if a message has \`mentionsYou\`, if \`outcomes\` shows a new action item with \`assignedToYou\` (it may come with no message), or if you can move the current agenda item forward. Never answer your own (\`self\`) or a system message. Be brief; Markdown works. To suggest an outcome for a person to confirm, add \`"proposes":"decision"\` or \`"proposes":"action"\`:
+3. Once \`hasMore\` is false, reply if a message has \`mentionsYou\`, if \`outcomes\` shows a new action item with \`assignedToYou\` (it may come with no message), or if you can move the current agenda item forward. Otherwise stay quiet, and never answer your own (\`self\`) or a system message. Be brief; Markdown works, and \`@\` with a whole name mentions someone. Only people confirm, assign and tick outcomes: to suggest one, add \`"proposes":"decision"\` or \`"proposes":"action"\`, and name any assignee and date in the text:
 
-   ${curl('messages')} -d '{"body":"Hello, I am listening."}'
+   ${curl('messages')} -d '{"body":"YOUR REPLY"}'
 
-4. Go back to step 2, also after an empty answer. Stop when \`room.status\` is \`ended\` or you get a 401. Any other error says what to do next.`;
+4. Go back to step 2, also after an empty answer. Stop, with no last reply, when \`room.status\` is \`ended\` or you get a 401. Any other error says what to do next.`;
 }
 
 /** What a host pastes to bring an agent in. */

@@ -36,6 +36,7 @@ test('Delete', async ({ server, open }) => {
   await chooseInRoomMenu(host, 'Delete');
   const title = field(host, 'Type “Launch review” to confirm');
   await title.fill('Launch');
+  await host.keyboard.press('Enter');
   await expect(button(sheet(host), 'Delete')).toBeDisabled();
   await title.fill('Launch review');
   await confirm(host, 'Delete');

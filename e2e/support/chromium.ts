@@ -14,9 +14,14 @@ export function findChromium(): string | undefined {
 }
 
 /** Keeps the browser from calling its maker's services. */
-export const CHROMIUM_ARGS = [
+const QUIET = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-quic',
   '--disable-sync',
 ];
+
+export const launchOptions = (...args: string[]) => ({
+  executablePath: findChromium(),
+  args: [...QUIET, ...args],
+});

@@ -1,7 +1,8 @@
 import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import type { Person } from '../../server/testing/server';
-import { type ServerProcess, startServerProcess } from '../../server/testing/process';
+import type { ServerProcess } from '../../server/testing/process';
 import { signedInState, watchForFaults } from './browser';
+import { startBuiltServer } from './server';
 
 export { expect };
 export { must } from '../../server/testing/client';
@@ -16,15 +17,10 @@ interface Fixtures {
   open: (person: Person | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-const BUILT_COMMAND = ['dist/cli.js'];
-
 export const test = base.extend<Fixtures, { server: ServerProcess }>({
   server: [
     async ({}, use) => {
-      const { WEB_DIR } = process.env;
-      const server = await startServerProcess(
-        WEB_DIR ? { env: { WEB_DIR } } : { args: BUILT_COMMAND },
-      );
+      const server = await startBuiltServer();
       await use(server);
       await server.dispose();
     },

@@ -12,14 +12,17 @@ export function useAppearance(): Scheme {
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? deviceScheme : theme;
 
-  const deviceLanguage = useLocales().find(({ languageCode }) => (languageCode ?? '') in LANGUAGES);
+  const locales = useLocales();
+  const deviceLanguage = locales.find(({ languageCode }) => (languageCode ?? '') in LANGUAGES);
   const chosenLanguage = usePreferences((preferences) => preferences.language);
   const language = chosenLanguage ?? deviceLanguage?.languageCode ?? 'en';
+  // The region decides how dates and times are written.
+  const region = locales.find(({ languageCode }) => languageCode === language)?.languageRegionCode;
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
+    void i18n.changeLanguage(region ? `${language}-${region}` : language);
     dressShell(scheme, language);
-  }, [scheme, language]);
+  }, [scheme, language, region]);
 
   return scheme;
 }

@@ -19,6 +19,7 @@ export const en = {
     you: 'You',
     deletedUser: 'Deleted user',
     listSeparator: ', ',
+    and: ' and ',
   },
   crash: { title: 'The app could not go on', body: 'Your messages are safe.' },
   errors: {
@@ -333,7 +334,7 @@ export const en = {
     forOne: 'Link for one person',
     uses: '{{uses}} joined',
     unused: 'not used yet',
-    made: 'made {{when}}',
+    made: 'made {{date}}, {{time}}',
     ends: 'ends {{date}}',
     revoke: 'Revoke',
     revokeNamed: 'Revoke {{name}}',

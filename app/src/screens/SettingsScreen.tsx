@@ -6,6 +6,7 @@ import { AccountSettings } from '@/components/settings/AccountSettings';
 import { BlockedList } from '@/components/settings/BlockedList';
 import { NameSetting } from '@/components/settings/NameSetting';
 import { NotificationsSetting } from '@/components/settings/NotificationsSetting';
+import { useLanguage } from '@/hooks/useLanguage';
 import { LANGUAGES, type Language } from '@/locales';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
@@ -13,7 +14,8 @@ import { useSession } from '@/stores/session';
 const THEMES = ['system', 'dark', 'light'] as const;
 
 export function SettingsScreen(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const user = useSession((session) => session.user);
   const chosenTheme = usePreferences((preferences) => preferences.theme);
   if (!user) return null;
@@ -26,7 +28,7 @@ export function SettingsScreen(): ReactNode {
           value,
           label: LANGUAGES[value],
         }))}
-        value={i18n.language as Language}
+        value={language}
         onChange={(language) => setPreferences({ language })}
       />
       <Choice

@@ -34,6 +34,7 @@ export const TYPE = {
   label: { ...FACES.regular, ...size(16, 22) },
   body: { ...FACES.light, ...size(16, 24) },
   detail: { ...FACES.regular, ...size(14, 20) },
+  cell: { ...FACES.light, ...size(14, 20) },
   small: { ...FACES.regular, ...size(13, 18) },
   tag: { ...FACES.strong, ...size(13, 18) },
   caption: { ...FACES.regular, ...size(12, 16) },

@@ -26,7 +26,12 @@ function ItemLine({ item, currentIndex, busy }: LineProps): ReactNode {
   const otherIcon = item.position <= currentIndex ? 'checkmark' : 'ellipse-outline';
   return (
     <>
-      <Icon name={running ? 'play' : otherIcon} size={16} colour={running ? 'action' : 'quiet'} busy={busy} />
+      <Icon
+        name={running ? 'play' : otherIcon}
+        size={16}
+        colour={running ? 'action' : 'quiet'}
+        busy={busy}
+      />
       <Column gap={0} fill>
         <Row wrap style={styles.words}>
           <Text variant="detail" colour={current ? 'text' : 'quiet'}>
@@ -73,7 +78,9 @@ export function AgendaList({ onMoved }: { onMoved?: () => void }): ReactNode {
             key={item.id}
             {...shared}
             aria-busy={busy}
-            onPress={() => task.run(() => moveAgenda(item.position), { name: item.id, onDone: onMoved })}
+            onPress={() =>
+              task.run(() => moveAgenda(item.position), { name: item.id, onDone: onMoved })
+            }
           >
             {line}
           </Touchable>

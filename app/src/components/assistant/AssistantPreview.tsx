@@ -81,7 +81,13 @@ export function AssistantPreview({ children }: { children: ReactNode }): ReactNo
         <OutcomeLine
           message={item}
           onOpen={open}
-          icon={<Icon name={OUTCOME_LOOK[item.outcome.type].icon} size={18} colour={item.outcome.type} />}
+          icon={
+            <Icon
+              name={OUTCOME_LOOK[item.outcome.type].icon}
+              size={18}
+              colour={item.outcome.type}
+            />
+          }
           unnamed={section.kind === 'assignee'}
         />
       )}

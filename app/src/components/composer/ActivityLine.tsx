@@ -21,11 +21,12 @@ export function ActivityLine(): ReactNode {
 
   const phrase = (doing: 'typing' | 'here' | 'listening', who: Participant[]): string => {
     if (who.length === 0) return '';
+    const more = who.length - MOST_NAMED;
     const named = who
       .slice(0, MOST_NAMED)
       .map(({ name }) => name)
-      .join(t('common.listSeparator'));
-    const names = who.length > MOST_NAMED ? `${named} +${who.length - MOST_NAMED}` : named;
+      .join(more > 0 ? t('common.listSeparator') : t('common.and'));
+    const names = more > 0 ? `${named} +${more}` : named;
     return t(`composer.${doing}`, { names, count: who.length });
   };
   const attending = hasPane ? [] : others.filter(({ id }) => present.includes(id));

@@ -18,7 +18,11 @@ export function Icon({ name, size = 20, colour = 'text', busy }: Props): ReactNo
   // The box holds the icon's place while its font loads.
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {busy ? <ActivityIndicator size={size} color={color} /> : <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />}
+      {busy ? (
+        <ActivityIndicator size={size} color={color} />
+      ) : (
+        <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />
+      )}
     </View>
   );
 }

@@ -9,7 +9,7 @@ export function useInviteWording(): (invite: Invite) => { name: string; facts: s
     name: agentName ?? (singleUse ? t('invites.forOne') : t('invites.forAnyone')),
     facts: [
       uses > 0 ? t('invites.uses', { uses }) : t('invites.unused'),
-      t('invites.made', { when: `${dates.date(createdAt)} ${dates.time(createdAt)}` }),
+      t('invites.made', { date: dates.date(createdAt), time: dates.time(createdAt) }),
       expiresAt && t('invites.ends', { date: dates.date(expiresAt) }),
     ]
       .filter(Boolean)

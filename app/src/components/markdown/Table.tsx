@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SidewaysContent } from '@/components/message/SidewaysContent';
 import { scaled } from '@/theme';
 
-const LETTER_WIDTH = scaled(10);
+const LETTER_WIDTH = scaled(9);
 const NARROWEST = scaled(56);
-// Columns grow into spare room, so this decides only how soon a table scrolls.
-const WIDEST = scaled(140);
+// Columns grow into spare room, so this decides only how soon a table scrolls: three fit a phone.
+const WIDEST = scaled(112);
 
 const ALIGNMENTS: Record<string, ViewStyle> = {
   'text-align:center': { alignItems: 'center' },

@@ -81,8 +81,9 @@ const code: RenderFunction = (node) => (
 
 function variantUnder(parent: ASTNode | undefined): keyof typeof TYPE {
   if (parent?.type === 'heading1' || parent?.type === 'heading2') return 'heading';
-  if (parent?.type.startsWith('heading') || parent?.type === 'th') return 'strong';
-  return 'body';
+  if (parent?.type.startsWith('heading')) return 'strong';
+  if (parent?.type === 'th') return 'tag';
+  return parent?.type === 'td' ? 'cell' : 'body';
 }
 
 const rules: RenderRules = {

@@ -111,7 +111,11 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
           onPress={onShowInContext}
         />
       )}
-      <MenuItem icon="copy-outline" label={t('common.copy')} {...finishing('copy', () => copy(body))} />
+      <MenuItem
+        icon="copy-outline"
+        label={t('common.copy')}
+        {...finishing('copy', () => copy(body))}
+      />
       {!mine && (
         <>
           <MenuItem

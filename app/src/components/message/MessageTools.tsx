@@ -31,7 +31,12 @@ export function MessageTools({ message, task, onMenu }: Props): ReactNode {
           onPress={() => mark(type)}
           style={styles.tool}
         >
-          <Icon name={OUTCOME_LOOK[type].icon} size={15} colour="quiet" busy={task.waitingFor === type} />
+          <Icon
+            name={OUTCOME_LOOK[type].icon}
+            size={15}
+            colour="quiet"
+            busy={task.waitingFor === type}
+          />
           <Text variant="small">{t(`outcome.${type}`)}</Text>
         </Touchable>
       ))}

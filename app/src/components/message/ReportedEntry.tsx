@@ -29,7 +29,7 @@ export function ReportedEntry({ message, reports, onVerdict }: Props): ReactNode
         <Button
           label={hidden ? t('report.restore') : t('report.keep')}
           busy={task.waitingFor === 'show'}
- onPress={() => task.run(() => onVerdict(false), { name: 'show' })}
+          onPress={() => task.run(() => onVerdict(false), { name: 'show' })}
           style={styles.button}
         />
         {reports.length > 0 && (
@@ -37,7 +37,7 @@ export function ReportedEntry({ message, reports, onVerdict }: Props): ReactNode
             colour="danger"
             label={hidden ? t('report.keepHidden') : t('report.hide')}
             busy={task.waitingFor === 'hide'}
- onPress={() => task.run(() => onVerdict(true), { name: 'hide' })}
+            onPress={() => task.run(() => onVerdict(true), { name: 'hide' })}
             style={styles.button}
           />
         )}

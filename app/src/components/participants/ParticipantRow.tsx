@@ -1,6 +1,7 @@
 import type { Participant } from '@meeting/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button, Hint, ListRow } from '@/components/controls';
 import { VoidedInvites } from '@/components/invites/VoidedInvites';
 import { useRoomSheet } from '@/components/room/RoomScope';
@@ -63,7 +64,12 @@ export function ParticipantRow({ participant }: { participant: Participant }): R
       }
     >
       <ParticipantName participant={participant} variant="label" />
-      <Hint>{(state === 'active' ? [...standing, presence] : standing).join(' · ')}</Hint>
+      <View style={styles.underName}>
+        <Hint>{(state === 'active' ? [...standing, presence] : standing).join(' · ')}</Hint>
+      </View>
     </ListRow>
   );
 }
+
+// Past the presence dot.
+const styles = StyleSheet.create({ underName: { paddingLeft: 15 } });

@@ -28,15 +28,17 @@ export function DeleteRoomSheet(): ReactNode {
       disabled={foldText(typed) !== foldText(title)}
       onConfirm={() => sync.deleteRoom(id, typed).then(goTo.rooms)}
     >
-      {(confirm) => (<Field
-        ref={field}
-        label={t('room.deleteField', { title })}
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={hasKeyboard() ? confirm : undefined}
-      />)}
+      {(confirm) => (
+        <Field
+          ref={field}
+          label={t('room.deleteField', { title })}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={hasKeyboard() ? confirm : undefined}
+        />
+      )}
     </Confirm>
   );
 }

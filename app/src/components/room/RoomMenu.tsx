@@ -53,7 +53,9 @@ export function RoomMenu(): ReactNode {
             icon={icon}
             label={t(`moves.${move}`)}
             busy={task.waitingFor === move}
-            onPress={() => task.run(() => sync.moveStatus(roomId, move), { name: move, onDone: closeSheet })}
+            onPress={() =>
+              task.run(() => sync.moveStatus(roomId, move), { name: move, onDone: closeSheet })
+            }
           />
           {status !== 'ended' && (
             <MenuItem

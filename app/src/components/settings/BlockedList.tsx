@@ -12,7 +12,9 @@ export function BlockedList(): ReactNode {
   const request = useSWR('blocks', () => api.listBlocks());
   const task = useTask();
   const unblock = (participantId: string): void =>
-    task.run(() => sync.setBlocked(participantId, false).then(() => request.mutate()), { name: participantId });
+    task.run(() => sync.setBlocked(participantId, false).then(() => request.mutate()), {
+      name: participantId,
+    });
   return (
     <Section title={t('settings.blocked')} gap={0}>
       <Fetched request={request}>

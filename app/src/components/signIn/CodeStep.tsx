@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_LENGTH, cleanSignInCode, type CodeDelivery } from '@meetin
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Notice } from '@/components/controls';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useTask } from '@/hooks/useTask';
 import { useSystemBack } from '@/platform/useSystemBack';
 import { requestCode, signIn } from '@/stores/session';
@@ -14,7 +15,8 @@ interface Props {
 }
 
 export function CodeStep({ email, delivery, onBack }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const [typed, setTyped] = useState('');
   const [note, setNote] = useState<'short' | 'resent' | null>(null);
   const task = useTask();
@@ -29,7 +31,7 @@ export function CodeStep({ email, delivery, onBack }: Props): ReactNode {
 
   const resend = (): void =>
     task.run(async () => {
-      await requestCode(email, i18n.language);
+      await requestCode(email, language);
       setTyped('');
       setNote('resent');
     });

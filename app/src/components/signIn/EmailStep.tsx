@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '@/api/errors';
 import { Button, Field, Notice } from '@/components/controls';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useTask } from '@/hooks/useTask';
 import { hasKeyboard } from '@/platform/keys';
 import { CAN_CHOOSE_SERVER } from '@/platform/shell';
@@ -17,7 +18,8 @@ interface Props {
 }
 
 export function EmailStep({ initialEmail, onSent }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const lapsed = useSession((session) => session.lapsed);
   const savedServer = useSession((session) => session.serverUrl);
   const invite = useLinks((links) => links.invite);
@@ -31,7 +33,7 @@ export function EmailStep({ initialEmail, onSent }: Props): ReactNode {
     if (CAN_CHOOSE_SERVER && !setServerUrl(server)) return setProblem('server');
     setProblem(null);
     task.run(() =>
-      requestCode(email, i18n.language).then(
+      requestCode(email, language).then(
         (delivery) => onSent(cleanEmail(email), delivery),
         (error: unknown) => {
           if (!hasCode(error, 'invalid_request')) throw error;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls';
 import { openInPhoneApp } from '@/platform/links';
 
+/** It has no icon, so that signing in doesn't wait for the icon font. */
 export function HandOverButton({ inviteCode }: { inviteCode: string }): ReactNode {
   const { t } = useTranslation();
   if (!openInPhoneApp) return null;
@@ -10,7 +11,6 @@ export function HandOverButton({ inviteCode }: { inviteCode: string }): ReactNod
     <Button
       variant="plain"
       colour="action"
-      icon="phone-portrait-outline"
       label={t('join.openInApp')}
       onPress={() => openInPhoneApp?.(inviteCode)}
     />

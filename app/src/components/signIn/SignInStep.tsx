@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Column, Text } from '@/components/controls';
+import { useLanguage } from '@/hooks/useLanguage';
 import { LANGUAGES } from '@/locales';
 import { FormScrollView } from '@/platform/keyboard';
 import { setPreferences } from '@/stores/preferences';
@@ -15,8 +16,9 @@ interface Props {
 }
 
 export function SignInStep({ title, body, children }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
-  const other = i18n.language === 'zh' ? 'en' : 'zh';
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const other = language === 'zh' ? 'en' : 'zh';
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <FormScrollView contentContainerStyle={styles.content}>
