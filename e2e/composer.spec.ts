@@ -120,6 +120,8 @@ test('others see me type, and the one I name sees it stand out', async ({ server
 
   await button(phone, 'Back').tap();
   await expect(pane(desk)).toContainText(/Member 1.*away/);
+  await goOffline(desk);
+  await expect(pane(desk)).not.toContainText('away');
 });
 
 test('each message that a pause drops is offered back, with a count', async ({ server, open }) => {

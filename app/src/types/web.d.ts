@@ -13,6 +13,10 @@ declare module 'react-native' {
     'aria-level'?: number;
   }
 
+  interface TextStyle {
+    textWrapStyle?: 'balance';
+  }
+
   interface TextInputProps {
     'aria-invalid'?: boolean;
     'aria-describedby'?: string;

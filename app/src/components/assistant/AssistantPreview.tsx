@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Hint, Icon, SectionTitle, Text } from '@/components/controls';
 import { ListPage, PAGE_GAP } from '@/components/frame/Page';
-import { OUTCOME_LOOK } from '@/components/outcome/look';
+import { MARK_SIZE, OUTCOME_LOOK } from '@/components/outcome/look';
 import { OmittedNote } from '@/components/outcome/OmittedNote';
 import { OutcomeLine } from '@/components/outcome/OutcomeLine';
 import { useAgendaHeading } from '@/hooks/useAgenda';
@@ -84,7 +84,7 @@ export function AssistantPreview({ children }: { children: ReactNode }): ReactNo
           icon={
             <Icon
               name={OUTCOME_LOOK[item.outcome.type].icon}
-              size={18}
+              size={MARK_SIZE}
               colour={item.outcome.type}
             />
           }

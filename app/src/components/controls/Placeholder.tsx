@@ -44,5 +44,5 @@ export function Spinner(): ReactNode {
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24 },
   hint: { maxWidth: SIZE.pane },
-  next: { marginTop: 8 },
+  next: { minWidth: 160, maxWidth: '100%', marginTop: 8 },
 });

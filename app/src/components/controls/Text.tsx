@@ -28,5 +28,5 @@ const variants = StyleSheet.create(TYPE);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
-  centred: { textAlign: 'center' },
+  centred: { textAlign: 'center', textWrapStyle: 'balance' },
 });

@@ -8,6 +8,7 @@ import { useTask } from '@/hooks/useTask';
 import { useWithheldText } from '@/hooks/useWithheldText';
 import { plainText } from '@/utils/markdown';
 import { shownName } from '@/utils/names';
+import { MARK_SIZE } from './look';
 import { OutcomeFacts } from './OutcomeFacts';
 import { OutcomeMark } from './OutcomeMark';
 
@@ -49,6 +50,6 @@ export function OutcomeLine({ message, onOpen, icon, unnamed }: Props): ReactNod
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  mark: { zIndex: 1, width: 18, marginTop: 13 },
+  mark: { zIndex: 1, width: MARK_SIZE, marginTop: 13 },
   words: { flex: 1, paddingHorizontal: 6, paddingVertical: 12, marginBottom: -8 },
 });

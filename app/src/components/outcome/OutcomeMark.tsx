@@ -9,8 +9,8 @@ import type { Task } from '@/hooks/useTask';
 import { sync } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
 import { SIZE } from '@/theme';
+import { MARK_SIZE } from './look';
 
-const MARK_SIZE = 18;
 const LABEL_LENGTH = 80;
 
 interface Props {

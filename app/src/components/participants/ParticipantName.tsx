@@ -2,6 +2,7 @@ import type { Participant } from '@meeting/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dot, Row, Text } from '@/components/controls';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRoom } from '@/hooks/useRoom';
 import { useSync } from '@/stores/sync';
 import type { TypeVariant } from '@/theme';
@@ -10,9 +11,11 @@ import { KindBadge } from './KindBadge';
 
 const useIsPresent = (id: string): boolean => useSync(({ present }) => present.includes(id));
 
+/** Empty while this device is offline, and so can't tell. */
 export function usePresenceText({ id, kind, invited }: Participant): string {
   const { t } = useTranslation();
   const present = useIsPresent(id);
+  if (useIsOffline()) return '';
   if (kind === 'human') return t(`participants.presence.${present ? 'here' : 'away'}`);
   if (invited) return t('participants.presence.invited');
   return t(`participants.presence.${present ? 'listening' : 'idle'}`);

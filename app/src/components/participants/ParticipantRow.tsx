@@ -65,7 +65,7 @@ export function ParticipantRow({ participant }: { participant: Participant }): R
     >
       <ParticipantName participant={participant} variant="label" />
       <View style={styles.underName}>
-        <Hint>{(state === 'active' ? [...standing, presence] : standing).join(' · ')}</Hint>
+        <Hint>{[...standing, state === 'active' && presence].filter(Boolean).join(' · ')}</Hint>
       </View>
     </ListRow>
   );

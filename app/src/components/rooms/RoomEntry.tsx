@@ -7,7 +7,7 @@ import { useDates } from '@/hooks/useDates';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useClock } from '@/stores/clock';
 import { useSync } from '@/stores/sync';
-import { RADIUS, themedStyles } from '@/theme';
+import { RADIUS, scaled, themedStyles } from '@/theme';
 import { shortCount } from '@/utils/counts';
 
 interface Props {
@@ -71,11 +71,11 @@ const useStyles = themedStyles(({ panel, accent }) => ({
   titleLine: { justifyContent: 'space-between' },
   count: {
     flexShrink: 0,
-    minWidth: 22,
+    minWidth: scaled(22),
     paddingHorizontal: 6,
     paddingVertical: 1,
     overflow: 'hidden',
-    borderRadius: RADIUS.panel,
+    borderRadius: scaled(9),
     backgroundColor: accent,
   },
 }));
