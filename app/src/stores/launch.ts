@@ -28,5 +28,7 @@ export async function launch(): Promise<void> {
   ]);
   useSession.subscribe(followSession);
   device.onOtherTabWrite(followOtherTab);
+  const { invite } = useLinks.getState();
+  if (invite) receiveLink(invite);
   onSecretLink(receiveLink);
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { i18n } from '@/locales';
 import type { SecretLink } from '@/utils/secretLink';
-import { setServerUrl, useSession } from './session';
+import { session, useSession } from './session';
 import { showToast } from './toast';
 
 interface Links {
@@ -30,7 +30,7 @@ export function receiveLink(link: SecretLink): void {
   // A link from a stranger must not swap the account for theirs.
   else if (user) showToast(i18n.t('settings.signedInAs', { email: user.email }));
   else useLinks.setState({ signInToken: link.secret });
-  if (!user && link.server !== null) setServerUrl(link.server);
+  if (link.server !== null) session.suggestServerUrl(link.server);
 }
 
 /** Leaves alone a newer invite in this one's place, and one whose offer a 401 cut short. */

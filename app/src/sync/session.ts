@@ -59,19 +59,25 @@ export class Session {
     return (this.restoring ??= this.begin());
   }
 
-  /** False if the text is no address, or while someone is signed in. */
-  setServerUrl(typed: string): boolean {
-    const serverUrl = parseServerUrl(typed);
+  /** Only fills in the form. Anyone can send a link, so no code or token follows its address. */
+  suggestServerUrl(address: string): boolean {
+    const serverUrl = parseServerUrl(address);
     if (serverUrl === null || this.store.getState().token !== null) return false;
-    this.chosenServerUrl = serverUrl;
     this.store.setState({ serverUrl });
-    void quietly(this.device.storage.setItem(SERVER_KEY, encodeRecord(serverUrl)));
+    return true;
+  }
+
+  /** The person's own choice. False if the text is no address, or while someone is signed in. */
+  setServerUrl(typed: string): boolean {
+    if (!this.suggestServerUrl(typed)) return false;
+    this.chosenServerUrl = this.store.getState().serverUrl;
+    void quietly(this.device.storage.setItem(SERVER_KEY, encodeRecord(this.chosenServerUrl)));
     return true;
   }
 
   async signIn(proof: SignInProof): Promise<void> {
-    const { serverUrl } = this.store.getState();
-    const { token, user } = await this.api.verify(proof);
+    const serverUrl = this.chosenServerUrl;
+    const { token, user } = await this.apiFor(() => ({ serverUrl, token: null })).verify(proof);
     // A magic link can be opened while someone is signed in.
     const previous = this.store.getState().user;
     if (previous) await this.signOut({ keepUnsent: previous.id === user.id });

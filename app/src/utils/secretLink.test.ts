@@ -9,9 +9,13 @@ it('reads the server and code of a hand-over to the phone app', () => {
   });
 });
 
-it('never takes a server from a web address', () => {
-  const link = readSecretLink('https://rooms.test/sign-in?server=https://other.test#token');
-  expect(link).toEqual({ kind: 'sign-in', secret: 'token', server: null });
+it.each([
+  ['https://rooms.test/', 'join'],
+  ['https://rooms.test/', 'sign-in'],
+  ['meetings://', 'sign-in'],
+])('never takes a server from %s%s', (start, kind) => {
+  const link = readSecretLink(`${start}${kind}?server=https://other.test#secret`);
+  expect(link).toEqual({ kind, secret: 'secret', server: null });
 });
 
 it('finds nothing in an ordinary address', () => {

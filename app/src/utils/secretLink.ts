@@ -1,4 +1,4 @@
-/** A link whose fragment holds a secret. Only a hand-over to the phone app names a `server`. */
+/** A link whose fragment holds a secret. Only an invite handed to the phone app names a `server`. */
 export interface SecretLink {
   kind: 'join' | 'sign-in';
   secret: string;
@@ -10,8 +10,9 @@ export const APP_LINK_PREFIX = 'meetings://';
 export function readSecretLink(url: string): SecretLink | null {
   const [, kind, query, secret] = /\/(join|sign-in)\/?(?:\?([^#]*))?#(.+)$/.exec(url) ?? [];
   if (secret === undefined) return null;
+  if (kind === 'sign-in') return { kind, secret, server: null };
   const server = url.startsWith(APP_LINK_PREFIX) ? new URLSearchParams(query).get('server') : null;
-  return { kind: kind === 'join' ? 'join' : 'sign-in', secret, server };
+  return { kind: 'join', secret, server };
 }
 
 export function handOverLink(server: string, inviteCode: string): string {
