@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { requestPermissionsAsync, setNotificationChannelAsync } from 'expo-notifications';
+import {
+  dismissAllNotificationsAsync,
+  getDevicePushTokenAsync,
+  requestPermissionsAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Socket } from 'socket.io-client';
@@ -258,6 +263,19 @@ describe('notifications', () => {
   const toggle = () => tap(/^Notifications/, 'switch');
   const seeSwitch = (checked: boolean) => find('switch', /^Notifications/, { checked });
 
+  async function notifiedMember() {
+    const room = await memberOfRoom(pushingServer);
+    const saved = jest.spyOn(api, 'savePushToken').mockClear();
+    launchApp();
+    await tap('Settings');
+    await toggle();
+    await seeSwitch(true);
+    // Once for the switch, and once as on every launch with the switch on.
+    await eventually(() => expect(saved).toHaveBeenCalledTimes(2));
+    await saved.mock.results[1].value;
+    return room;
+  }
+
   test('the switch stays off when refused, and registers the phone when allowed', async () => {
     const saved = jest.spyOn(api, 'savePushToken');
     const dropped = jest.spyOn(api, 'dropPushToken');
@@ -282,13 +300,53 @@ describe('notifications', () => {
     expect(dropped).toHaveBeenCalled();
   });
 
+  test('a permission that was taken back ends the pushes, with no prompt at launch', async () => {
+    const dropped = jest.spyOn(api, 'dropPushToken');
+    await notifiedMember();
+    requestPermissionsAsync.mockClear();
+    launchApp();
+    system.answerPermission(false);
+    await tap('Settings');
+    await seeSwitch(false);
+    expect(dropped).toHaveBeenCalled();
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('a launch that cannot reach the push service leaves the switch on', async () => {
+    await notifiedMember();
+    launchApp();
+    getDevicePushTokenAsync.mockClear().mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+    await eventually(() => expect(getDevicePushTokenAsync).toHaveBeenCalled());
+    await tap('Settings');
+    await seeSwitch(true);
+  });
+
+  test('a token that comes after the switch went off is not registered', async () => {
+    await notifiedMember();
+    launchApp();
+    let deliver;
+    getDevicePushTokenAsync.mockImplementation(() => new Promise((resolve) => (deliver = resolve)));
+    await eventually(() => expect(deliver).toBeDefined());
+    await tap('Settings');
+    await toggle();
+    await seeSwitch(false);
+    deliver({ data: 'late' });
+    await goBack();
+    await find('heading', 'Rooms');
+    expect(api.savePushToken).not.toHaveBeenCalledWith(Platform.OS, 'late');
+  });
+
+  test('signing out takes the rooms’ titles out of the notification tray', async () => {
+    await notifiedMember();
+    expect(dismissAllNotificationsAsync).not.toHaveBeenCalled();
+    await tap('Sign out');
+    await find('heading', 'Sign in');
+    expect(dismissAllNotificationsAsync).toHaveBeenCalled();
+  });
+
   if (onAndroid) {
     test('the server’s push names the channel that the app made', async () => {
-      const room = await memberOfRoom(pushingServer);
-      launchApp();
-      await tap('Settings');
-      await toggle();
-      await seeSwitch(true);
+      const room = await notifiedMember();
       await room.say(room.host, 'Anyone there?');
       await eventually(() => expect(vendor.pushes).toHaveLength(1));
       const [{ token, data }] = vendor.pushes;

@@ -22,16 +22,20 @@ Notifications.setNotificationHandler({
   }),
 });
 
-export async function askToNotify(channelName: string): Promise<NotificationPermission> {
+export async function askToNotify(
+  channelName: string,
+  mayPrompt: boolean,
+): Promise<NotificationPermission> {
   // Android 13 shows its prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync('default', {
     name: channelName,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-  return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+  const ask = mayPrompt ? Notifications.requestPermissionsAsync : Notifications.getPermissionsAsync;
+  return (await ask()).granted ? 'granted' : 'denied';
 }
 
-/** Null on a build with no push service, such as Expo Go on Android. */
+/** Null if the push service is out of reach, or the build has none, as Expo Go on Android. */
 export function readPushToken(): Promise<string | null> {
   return Notifications.getDevicePushTokenAsync().then(
     ({ data }) => String(data),

@@ -1,3 +1,4 @@
+import { dismissAllNotificationsAsync } from 'expo-notifications';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 import { reloadAppAsync } from 'expo';
@@ -14,8 +15,10 @@ export function dressShell(scheme: Scheme, _language: string): void {
   void SystemUI.setBackgroundColorAsync(PALETTES[scheme].canvas);
 }
 
-/** Takes the last session's traces out of a browser's tab. */
-export const showSignedOut: (title: string, keepAddress: boolean) => void = () => {};
+/** Takes the last session's traces out of the notification tray, or a browser's tab. */
+export function showSignedOut(_title: string, _keepAddress: boolean): void {
+  void dismissAllNotificationsAsync();
+}
 
 export function restartApp(): void {
   void reloadAppAsync();

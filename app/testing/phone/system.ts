@@ -60,8 +60,10 @@ export const system = {
     system.answerPermission(true);
   },
 
-  answerPermission: (granted: boolean) =>
-    Notifications.requestPermissionsAsync.mockResolvedValue({ granted }),
+  answerPermission(granted: boolean) {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted });
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted });
+  },
 
   moveApp(state: 'active' | 'inactive' | 'background') {
     AppState.currentState = state;
