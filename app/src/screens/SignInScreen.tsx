@@ -13,7 +13,7 @@ export function SignInScreen(): ReactNode {
   const [sent, setSent] = useState<{ delivery: CodeDelivery; serverUrl: string } | null>(null);
 
   if (token) return <MagicLinkStep token={token} />;
-  // A link can change the server, and a code must go only to the one that issued it.
+  // An invite to another server returns to the step that shows its address.
   if (sent?.serverUrl === serverUrl) {
     return <CodeStep email={email} delivery={sent.delivery} onBack={() => setSent(null)} />;
   }

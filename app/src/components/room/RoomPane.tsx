@@ -94,14 +94,14 @@ function Attendees(): ReactNode {
 export function RoomPane({ onFilter }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       role="complementary"
       aria-label={t('room.details')}
       tabIndex={0}
       style={styles.pane}
-      contentContainerStyle={[styles.content, { paddingTop: top + 22 }]}
+      contentContainerStyle={[styles.content, { paddingTop: top + 22, paddingBottom: bottom + 20 }]}
     >
       <Section title={t('agenda.title')}>
         <AgendaList />
@@ -122,7 +122,7 @@ const useStyles = themedStyles(({ line }) => ({
     borderColor: line,
     outlineOffset: -2,
   },
-  content: { gap: 24, padding: 20 },
+  content: { gap: 24, paddingHorizontal: 20 },
   attendee: { rowGap: 0, paddingVertical: 6 },
   presence: { marginLeft: 'auto' },
 }));
