@@ -19,7 +19,7 @@ import type { Settings } from './settings';
 import { describeCause, StartupError } from './startup-error';
 import { startUpkeep } from './upkeep';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   services: Services;
   /** Ends polls and sockets, finishes the requests under way, and closes the database. */

@@ -5,9 +5,9 @@ import { meeting, must, STAND_IN_CODE, type TestServer } from '../testing';
 export type Audience = 'anyone' | 'person' | 'member' | 'host' | 'agent';
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;
-export type Ids = Scene['ids'];
+type Ids = Scene['ids'];
 
-export interface Row {
+interface Row {
   for: Audience;
   /** A request that succeeds for the audience. */
   body?: (ids: Ids) => object;

@@ -9,7 +9,6 @@ export interface Reachable {
 
 export type Answer = Awaited<ReturnType<typeof call>>;
 export type Caller = ReturnType<typeof caller>;
-export type Device = Awaited<ReturnType<typeof listen>>;
 
 /** Waits for the probe to answer something truthy, and returns that. */
 export async function until<Found>(what: string, probe: () => Found | Promise<Found>, ms = 10_000) {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   env: Record<string, string>;
   drop(): Promise<void>;
 }

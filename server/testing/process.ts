@@ -8,7 +8,7 @@ import { scratchFolder } from './databases';
 /** Node's arguments that run the command from source, in the project's root. */
 export const SOURCE_COMMAND = ['--import', 'tsx', 'server/src/cli.ts'];
 
-export interface ServerProcessOptions {
+interface ServerProcessOptions {
   args?: string[];
   cwd?: string;
   /** Settings. None is inherited, so a test never touches its runner's own database or mail. */

@@ -14,7 +14,6 @@ export interface Service {
   /** Starts it again after `stop`, on the same port and files. */
   start(): Promise<void>;
   stop(signal?: NodeJS.Signals): Promise<unknown>;
-  restart(signal?: NodeJS.Signals): Promise<void>;
   signal(signal: NodeJS.Signals): void;
   /** Stops it and deletes its files. */
   dispose(): Promise<void>;
@@ -50,7 +49,6 @@ async function startService(daemon: Daemon, url: string, dir: string): Promise<S
     url,
     start: () => daemon.start(),
     stop: (signal) => daemon.stop(signal),
-    restart: (signal) => daemon.restart(signal),
     signal: (signal) => daemon.signal(signal),
     async dispose() {
       daemon.signal('SIGCONT');

@@ -5,7 +5,7 @@ import { id } from '../http/schemas';
 import { findMessage } from '../messages/queries';
 
 /** A point in a room's history. */
-export interface Position {
+interface Position {
   version: number;
   /** A message id, unlike a cursor, can't say which later outcome changes the agent has seen. */
   exact: boolean;

@@ -33,7 +33,7 @@ export function describeRoom(services: Services, agent: Access): Promise<AgentRo
   });
 }
 
-export interface Reading {
+interface Reading {
   events: AgentEvents;
   /** The room version up to which outcome changes are no reason to answer. */
   settledUpTo: number;

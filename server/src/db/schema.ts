@@ -9,7 +9,7 @@ import type {
 import type { Kysely } from 'kysely';
 
 /** SQLite has no booleans, so both databases store 0 or 1. Times are ISO 8601 text in both. */
-export type Flag = 0 | 1;
+type Flag = 0 | 1;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
@@ -23,14 +23,14 @@ export interface UserRow {
   createdAt: string;
 }
 
-export interface SessionRow {
+interface SessionRow {
   id: string;
   userId: string;
   tokenHash: string;
   lastUsedAt: string;
 }
 
-export interface SignInCodeRow {
+interface SignInCodeRow {
   email: string;
   codeHash: string;
   linkHash: string;
@@ -52,7 +52,7 @@ export interface RoomRow extends Room {
   agentTurns: number;
 }
 
-export interface AgendaItemRow {
+interface AgendaItemRow {
   id: string;
   roomId: string;
   position: number;
@@ -87,7 +87,7 @@ export interface InviteRow {
   expiresAt: string | null;
 }
 
-export interface AgentCredentialRow {
+interface AgentCredentialRow {
   id: string;
   roomId: string;
   participantId: string;
@@ -125,7 +125,7 @@ export interface OutcomeRow {
   markedAt: string;
 }
 
-export interface ReportRow {
+interface ReportRow {
   id: string;
   roomId: string;
   messageId: string;
@@ -137,7 +137,7 @@ export interface ReportRow {
   createdAt: string;
 }
 
-export interface BlockRow {
+interface BlockRow {
   blockerUserId: string;
   blockedParticipantId: string;
   /** Set for a person, whose block covers every shared room and outlives this one. */

@@ -4,7 +4,7 @@ import type { Db } from '../db/schema';
 import { ApiError } from '../http/errors';
 import { findMessage, selectMessages, toMessage } from './queries';
 
-export interface PageRequest {
+interface PageRequest {
   before?: string;
   after?: string;
   around?: string;

@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { countTurn, requireTurn } from './loop-guard';
 import { findMessage, idConflict, toMessage } from './queries';
 
-export interface Draft {
+interface Draft {
   /** With an id of the sender's own, a retry posts once. */
   id?: string;
   body: string;

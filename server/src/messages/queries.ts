@@ -9,7 +9,7 @@ type OutcomeFields = Nullable<Omit<OutcomeRow, 'messageId' | 'roomId' | 'type'>>
 /** A message joined with its outcome, whose fields are null where it has none. */
 export type StoredMessage = MessageRow & OutcomeFields & { outcomeType: OutcomeRow['type'] | null };
 
-export type MessageQuery = SelectQueryBuilder<
+type MessageQuery = SelectQueryBuilder<
   Omit<Tables, 'outcomes'> & { outcomes: Nullable<OutcomeRow> },
   'messages' | 'outcomes',
   StoredMessage

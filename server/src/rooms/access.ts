@@ -18,7 +18,7 @@ export interface AgentAccess {
 /** Who wants into which room, and what else must hold. */
 export type Access = (PersonAccess | AgentAccess) & { hostOnly?: boolean; liveOnly?: boolean };
 
-export interface RoomView {
+interface RoomView {
   db: Db;
   room: RoomRow;
   active: readonly Member[];
