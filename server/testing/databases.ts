@@ -14,18 +14,20 @@ export function scratchFolder(): ScratchDatabase {
   return { env: { DATA_DIR }, drop: async () => rmSync(DATA_DIR, { recursive: true }) };
 }
 
+/** Runs one statement on a connection of its own, and gives its rows. */
+export async function queryPostgres(url: string, statement: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query(statement).finally(() => client.end())).rows;
+}
+
 export async function scratchPostgres(adminUrl: string): Promise<ScratchDatabase> {
-  const administer = async (statement: string) => {
-    const client = new pg.Client(adminUrl);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await queryPostgres(adminUrl, `create database ${name}`);
   const url = new URL(adminUrl);
   url.pathname = name;
   return {
     env: { DATABASE_URL: url.href },
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: async () => void (await queryPostgres(adminUrl, `drop database ${name} with (force)`)),
   };
 }

@@ -1,8 +1,24 @@
 import { Kysely, PostgresDialect } from 'kysely';
+import type { Pool, PoolClient } from 'pg';
 import type { Log } from '../log';
 import { migrate } from './migrate';
 import type { Tables } from './schema';
 import type { Store } from './store';
+
+const LONGEST_USE_MS = 10_000;
+
+/**
+ * Closes a connection that stays in use too long, which fails its work as an outage. With `pg`'s
+ * own `query_timeout`, it would go back to the pool with its transaction still open.
+ */
+function closeStuckConnections(pool: Pool): void {
+  const deadlines = new WeakMap<PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    const close = (): void => void client.end();
+    deadlines.set(client, setTimeout(close, LONGEST_USE_MS));
+  });
+  pool.on('release', (_error, client) => clearTimeout(deadlines.get(client)));
+}
 
 export async function openPostgres(connectionString: string, log: Log): Promise<Store> {
   const { Pool } = await import('pg');
@@ -29,6 +45,8 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     await db.destroy();
     throw error;
   }
+  // Only now, as a migration may take any time.
+  closeStuckConnections(pool);
   return {
     read: (work) => work(db),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
