@@ -44,6 +44,7 @@ for (const [source, locate] of Object.entries(SOURCES)) {
     expect(installed.filter((name) => buildTools.test(name))).toEqual([]);
     const command = join(dir, 'node_modules/.bin', manifest.name);
     expect(await output(dir, command, '--version')).toBe(manifest.version);
+    expect(await output(dir, command, '--help')).toContain(`Usage: ${manifest.name}`);
 
     const server = await startServerProcess({ args: [command], cwd: dir });
     const room = await meeting(server, 1, 'Launch review');
