@@ -1,4 +1,4 @@
-export interface Mention {
+interface Mention {
   start: number;
   end: number;
   name: string;

@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { LANGUAGES, i18n } from '@/locales';
+import { LANGUAGES, LOCALE_TAGS, i18n } from '@/locales';
 import { dressShell } from '@/platform/shell';
 import { usePreferences } from '@/stores/preferences';
 import type { Scheme } from '@/theme';
@@ -17,12 +17,13 @@ export function useAppearance(): Scheme {
   const chosenLanguage = usePreferences((preferences) => preferences.language);
   const language = chosenLanguage ?? deviceLanguage?.languageCode ?? 'en';
   // The region decides how dates and times are written.
-  const region = locales.find(({ languageCode }) => languageCode === language)?.languageRegionCode;
+  const regional = locales.find(({ languageCode }) => languageCode === language) ?? locales[0];
+  const locale = [LOCALE_TAGS[language], regional.languageRegionCode].filter(Boolean).join('-');
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(region ? `${language}-${region}` : language);
+    void i18n.changeLanguage(locale);
     dressShell(scheme, language);
-  }, [scheme, language, region]);
+  }, [scheme, language, locale]);
 
   return scheme;
 }

@@ -6,6 +6,9 @@ interface GoTo {
   rooms: () => void;
   room: (roomId: string) => void;
   screen: (name: 'NewRoom' | 'Settings') => void;
+  /** These two wait for a request, and leave me where I am if I have moved on by then. */
+  roomAfter: (joining: Promise<string>) => Promise<void>;
+  roomsAfter: (leaving: Promise<void>, roomId: string) => Promise<void>;
 }
 
 type Route = { name: string; params?: object };
@@ -32,9 +35,22 @@ export function useGoTo(): GoTo {
       return [...(hasSidebar ? trail : routes.slice(0, 1)), next];
     });
 
+  const rooms = (): void => rebuild((routes) => routes.slice(0, 1));
+  const room = (roomId: string): void => open({ name: 'Room', params: { roomId } });
+  const here = () => navigation.getState()?.routes.at(-1);
+
   return {
-    rooms: () => rebuild((routes) => routes.slice(0, 1)),
-    room: (roomId) => open({ name: 'Room', params: { roomId } }),
+    rooms,
+    room,
     screen: (name) => open({ name }),
+    async roomAfter(joining) {
+      const from = here()?.key;
+      const roomId = await joining;
+      if (here()?.key === from) room(roomId);
+    },
+    async roomsAfter(leaving, roomId) {
+      await leaving;
+      if (roomIdOf(here() ?? {}) === roomId) rooms();
+    },
   };
 }

@@ -7,7 +7,7 @@ import { useActiveParticipants, useRoom } from './useRoom';
 
 const MOST_OFFERED = 5;
 
-export interface MentionCompletion {
+interface MentionCompletion {
   candidates: Participant[];
   highlighted: Participant | undefined;
   complete: (participant: Participant) => void;

@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasCode } from '@/api/errors';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { errorText, useErrorText } from './useErrorText';
+import { useInView } from './useInView';
 
 /** A spinner that shows for less than this is only a flicker. */
 const SLOW_MS = 250;
@@ -10,7 +12,7 @@ const SLOW_MS = 250;
 interface RunOptions<Result> {
   /** Tells apart the controls that share a task. */
   name?: string;
-  /** Skipped once the component has gone: a late answer must not close or leave what came next. */
+  /** Skipped if the component is out of view: a late answer must not close what came next. */
   onDone?: (result: Result) => void;
 }
 
@@ -20,7 +22,7 @@ export interface Task {
   busy: boolean;
   /** The name of the running work, once it is slow. */
   waitingFor: string | undefined;
-  /** Why the last run failed, in the user's words. If the component has gone, a toast says it. */
+  /** Why the last run failed, in the user's words. Out of view, a toast says it instead. */
   error: string | null;
   clearError: () => void;
 }
@@ -28,21 +30,15 @@ export interface Task {
 export function useTask(): Task {
   const { t } = useTranslation();
   const running = useRef(false);
-  const shown = useRef(false);
+  const isInView = useInView();
   const [busy, setBusy] = useState(false);
   const [waitingFor, setWaitingFor] = useState<string>();
   const [failure, setFailure] = useState<unknown>(null);
 
-  useEffect(() => {
-    shown.current = true;
-    return () => {
-      shown.current = false;
-    };
-  }, []);
-
   const fail = (error: unknown): void => {
-    if (shown.current) setFailure(error);
-    else if (useSession.getState().user) showToast(errorText(error, t));
+    if (isInView()) return setFailure(error);
+    // A session or a room that has gone says so itself.
+    if (useSession.getState().user && !hasCode(error, 'not_found')) showToast(errorText(error, t));
   };
 
   const run: Task['run'] = (work, { name, onDone } = {}) => {
@@ -52,7 +48,7 @@ export function useTask(): Task {
     setFailure(null);
     const slow = setTimeout(setWaitingFor, SLOW_MS, name);
     work()
-      .then((result) => shown.current && onDone?.(result))
+      .then((result) => isInView() && onDone?.(result))
       .catch(fail)
       .finally(() => {
         clearTimeout(slow);

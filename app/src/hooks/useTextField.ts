@@ -10,7 +10,7 @@ export function useTextProblem(field: TextField, text: string, required: boolean
   return t(`problems.${problem}`, { max: TEXT_RULES[field].max });
 }
 
-export interface TextFieldState {
+interface TextFieldState {
   value: string;
   onChangeText: (text: string) => void;
   error: string | null;
@@ -18,12 +18,12 @@ export interface TextFieldState {
   check: () => boolean;
 }
 
-/** A field held to the same rule as on the server. */
+/** A field held to the same rule as on the server. It follows `initial` until it is edited. */
 export function useTextField(
   field: TextField,
   { initial = '', optional = false } = {},
 ): TextFieldState {
-  const [value, setValue] = useState(initial);
+  const [value = initial, setValue] = useState<string>();
   const [checked, setChecked] = useState(false);
   return {
     value,

@@ -7,7 +7,7 @@ import { deviceTimeZone } from '@/utils/dates';
 import { useIsOffline } from './useIsOffline';
 import { useRoom } from './useRoom';
 
-export interface Transcript {
+interface Transcript {
   fileName: string;
   markdown: string;
   /** The room's version when it was asked for. */

@@ -8,6 +8,9 @@ import { zh } from './zh';
 export const LANGUAGES = { en: 'English', zh: '中文' } as const;
 export type Language = keyof typeof LANGUAGES;
 
+/** Chinese names its script, or Hong Kong's and Taiwan's dates would come in the other one. */
+export const LOCALE_TAGS: Record<string, string> = { en: 'en', zh: 'zh-Hans' };
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

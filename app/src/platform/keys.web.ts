@@ -11,11 +11,31 @@ const COMMANDS: Record<string, ComposerKey> = {
 
 export const hasKeyboard = (): boolean => !matchMedia('(pointer: coarse)').matches;
 
+let forInputMethod = false;
+
+// Safari ends a composition before its last key arrives, and marks that key with code 229.
+addEventListener(
+  'keydown',
+  (event) => (forInputMethod = event.isComposing || event.keyCode === 229),
+  true,
+);
+
+export const wasKeyForInputMethod = (): boolean => forInputMethod;
+
 export function readComposerKey({ nativeEvent: event }: KeyboardEvent): ComposerKey | null {
-  // Safari ends a composition before its Enter arrives, and marks that Enter with code 229.
-  const forInputMethod = event.isComposing || event.keyCode === 229;
   if (forInputMethod || event.shiftKey || !hasKeyboard()) return null;
   return COMMANDS[event.key] ?? null;
+}
+
+export function onUndoKey(undo: () => void): () => void {
+  const listen = (event: globalThis.KeyboardEvent): void => {
+    const isUndo = (event.ctrlKey || event.metaKey) && !event.shiftKey && /^z$/i.test(event.key);
+    if (!isUndo || document.activeElement?.matches('input, textarea')) return;
+    event.preventDefault();
+    undo();
+  };
+  addEventListener('keydown', listen);
+  return () => removeEventListener('keydown', listen);
 }
 
 /** react-native-web presses only buttons on Space, not checkboxes, switches, radios or tabs. */

@@ -6,6 +6,7 @@ import { Page } from '@/components/frame/Page';
 import { Confirm } from '@/components/sheet';
 import { useAssistant } from '@/hooks/useAssistant';
 import { useTask } from '@/hooks/useTask';
+import { recoverFocus } from '@/platform/focus';
 import { openSheet } from '@/stores/sheet';
 
 export function AssistantScreen(): ReactNode {
@@ -28,6 +29,7 @@ export function AssistantScreen(): ReactNode {
   useEffect(() => {
     if (known) askIfOff();
   }, [known]);
+  useEffect(recoverFocus, [enabled]);
 
   if (enabled) {
     return (

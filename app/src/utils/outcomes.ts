@@ -27,7 +27,7 @@ export const outcomesUnder = <Marked extends OutcomeHead>(
   item: AgendaItem,
 ): Marked[] => marked.filter(({ agendaItemId }) => agendaItemId === item.id);
 
-export interface AgendaGroup {
+interface AgendaGroup {
   /** Null for messages whose item was deleted. */
   item: AgendaItem | null;
   messages: MarkedMessage[];

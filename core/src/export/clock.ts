@@ -1,4 +1,4 @@
-export interface LocalTime {
+interface LocalTime {
   /** `yyyy-mm-dd` */
   date: string;
   /** `hh:mm` */

@@ -12,7 +12,7 @@ export interface Meeting {
   timeZone: string;
 }
 
-export interface Transcript extends Meeting {
+interface Transcript extends Meeting {
   /** Oldest first. */
   messages: readonly Message[];
   /** Every message with an outcome, whether or not `messages` reaches back to it. */
@@ -20,7 +20,7 @@ export interface Transcript extends Meeting {
 }
 
 /** Writes the file piece by piece: the opening, each message in order, then the closing. */
-export interface TranscriptWriter {
+interface TranscriptWriter {
   opening(): string;
   message(message: Message): string;
   closing(marked: readonly Message[]): Iterable<string>;

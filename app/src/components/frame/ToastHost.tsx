@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Text } from '@/components/controls';
 import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
 import { announce } from '@/platform/announce';
-import { hasKeyboard } from '@/platform/keys';
+import { hasKeyboard, onUndoKey } from '@/platform/keys';
 import { hideToast, useToast, type Toast } from '@/stores/toast';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
 import { SlideIn } from './SlideIn';
@@ -18,12 +18,18 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const task = useTask();
   const { offer } = toast;
   const text = task.error ?? toast.text;
+  const [focused, setFocused] = useState(false);
+  const held = focused || task.busy;
+  const accept = (): void => offer && task.run(offer.accept, { onDone: hideToast });
+  const acceptByKey = useEffectEvent(accept);
 
+  useEffect(() => announce(text), [text]);
+  useEffect(() => onUndoKey(acceptByKey), []);
   useEffect(() => {
-    announce(text);
-    const timer = setTimeout(hideToast, toast.offer ? OFFERED_MS : SHOWN_MS);
+    if (held) return;
+    const timer = setTimeout(hideToast, offer ? OFFERED_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast, text]);
+  }, [offer, held]);
 
   return (
     <SlideIn testID="toast" style={[styles.bar, offer ? styles.withOffer : styles.passive]}>
@@ -36,7 +42,10 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
           colour="action"
           label={offer.label}
           busy={task.busy}
-          onPress={() => task.run(offer.accept, { onDone: hideToast })}
+          aria-keyshortcuts="Control+Z Meta+Z"
+          onPress={accept}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
         />
       )}
     </SlideIn>

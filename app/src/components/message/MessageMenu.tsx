@@ -8,7 +8,7 @@ import { OutcomeSheet } from '@/components/outcome/OutcomeSheet';
 import { useRoomSheet } from '@/components/room/RoomScope';
 import { Menu, MenuItem, MenuRule } from '@/components/sheet';
 import { useCopy } from '@/hooks/useCopy';
-import { useMarking } from '@/hooks/useMarking';
+import { useLiveOutcome, useMarking } from '@/hooks/useMarking';
 import { useReadOnlyReason } from '@/hooks/useReadOnly';
 import { useParticipant, useRoom } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
@@ -26,9 +26,7 @@ interface Props {
 
 export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
   const { t } = useTranslation();
-  const outcome = useRoom(
-    ({ marked }) => marked.find(({ id }) => id === opened.id)?.outcome ?? null,
-  );
+  const outcome = useLiveOutcome(opened);
   const message = { ...opened, outcome };
   const { participantId, body } = message;
   const mine = useRoom(({ me }) => me === participantId);
@@ -93,7 +91,7 @@ export function MessageMenu({ opened, onShowInContext }: Props): ReactNode {
             icon="create-outline"
             label={t('outcome.edit')}
             disabled={disabled}
-            onPress={() => openSheet(<OutcomeSheet message={message} initialType={outcome.type} />)}
+            onPress={() => openSheet(<OutcomeSheet message={message} />)}
           />
           <MenuItem
             icon="close-circle-outline"

@@ -9,8 +9,8 @@ import { OutcomeTag } from '@/components/outcome/OutcomeTag';
 import { Proposal } from '@/components/outcome/Proposal';
 import { useRoomSheet } from '@/components/room/RoomScope';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useMarkingTask } from '@/hooks/useMarking';
 import { useRoom } from '@/hooks/useRoom';
-import { useTask } from '@/hooks/useTask';
 import { useWithheldText } from '@/hooks/useWithheldText';
 import type { Point } from '@/stores/sheet';
 import { RADIUS, themedStyles } from '@/theme';
@@ -37,7 +37,7 @@ function SpokenMessage({ message, pending, highlighted, onOpen }: Props): ReactN
   const inBubble = useRoom(({ me }) => me === message.participantId) && !outcome;
   const offline = useIsOffline();
   const openSheet = useRoomSheet();
-  const task = useTask();
+  const task = useMarkingTask(message);
   const [attended, setAttended] = useState(false);
 
   const ink = inBubble ? 'onInverse' : 'text';
@@ -45,6 +45,7 @@ function SpokenMessage({ message, pending, highlighted, onOpen }: Props): ReactN
   const openMenu = (at?: Point): void =>
     openSheet(<MessageMenu opened={message} onShowInContext={showInContext} />, at);
   const onMenu = pending ? undefined : openMenu;
+  const showsTools = (attended && !pending) || task.waitingFor === 'decision';
   const waiting = offline ? t('message.pending') : t('message.sending');
 
   return (
@@ -65,7 +66,7 @@ function SpokenMessage({ message, pending, highlighted, onOpen }: Props): ReactN
           dated={Boolean(onOpen)}
           onMenu={onMenu}
         />
-        {attended && !pending && <MessageTools message={message} task={task} onMenu={openMenu} />}
+        {showsTools && <MessageTools message={message} task={task} onMenu={openMenu} />}
       </Row>
       {onOpen && outcome?.summary ? (
         <Text variant="detail" colour="quiet" numberOfLines={1}>

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { InViewContext, useInView } from '@/hooks/useInView';
 import { useRoom } from '@/hooks/useRoom';
 import { OUTCOME_FILTERS, filterOutcomes, type OutcomeFilter } from '@/utils/outcomes';
 import { FilteredList } from './FilteredList';
@@ -11,9 +13,10 @@ const FIRST_TURN_MS = 150;
 const TURN_MS = 80;
 
 function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
+  const isInView = useInView(useIsFocused() && shown);
   return (
     <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.unseen]}>
-      {children}
+      <InViewContext value={isInView}>{children}</InViewContext>
     </View>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, ErrorText, Row, Text, Touchable } from '@/components/controls';
+import { useMarkingTask } from '@/hooks/useMarking';
 import { useParticipant } from '@/hooks/useRoom';
-import { useTask } from '@/hooks/useTask';
 import { useWithheldText } from '@/hooks/useWithheldText';
 import { plainText } from '@/utils/markdown';
 import { shownName } from '@/utils/names';
@@ -26,7 +26,7 @@ export function OutcomeLine({ message, onOpen, icon, unnamed }: Props): ReactNod
   const { t } = useTranslation();
   const withheld = useWithheldText(message);
   const assignee = useParticipant(message.outcome.assigneeParticipantId);
-  const task = useTask();
+  const task = useMarkingTask(message);
   return (
     <Row gap={4} style={styles.line}>
       <View style={styles.mark}>

@@ -3,6 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Choice, ErrorText, Field } from '@/components/controls';
 import { Sheet } from '@/components/sheet';
+import { useLiveOutcome } from '@/hooks/useMarking';
+import { useReadOnlyReason } from '@/hooks/useReadOnly';
 import { useActiveParticipants } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { useTextField } from '@/hooks/useTextField';
@@ -15,21 +17,36 @@ import { OUTCOME_LOOK } from './look';
 
 interface Props {
   message: Message;
-  initialType: OutcomeType;
+  /** Unset, the outcome keeps its type. */
+  initialType?: OutcomeType;
+}
+
+interface Draft {
+  type: OutcomeType;
+  chosenId: string | undefined;
+  dueDate: DueDateDraft;
 }
 
 export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   const { t } = useTranslation();
-  const { roomId, id, outcome } = message;
+  const { roomId, id } = message;
+  const outcome = useLiveOutcome(message) ?? message.outcome;
   const proposerId = message.proposes === 'action' ? message.participantId : undefined;
-  const [type, setType] = useState(initialType);
-  const [chosenId, setChosenId] = useState(outcome?.assigneeParticipantId ?? proposerId);
-  const [dueDate, setDueDate] = useState<DueDateDraft>(outcome?.dueDate ?? null);
+  // What I leave alone follows others' changes, so that Save doesn't undo them.
+  const [edits, setEdits] = useState<Partial<Draft>>({});
+  const edit = (change: Partial<Draft>): void => setEdits((before) => ({ ...before, ...change }));
+  const { type, chosenId, dueDate }: Draft = {
+    type: initialType ?? outcome?.type ?? 'action',
+    chosenId: outcome?.assigneeParticipantId ?? proposerId,
+    dueDate: outcome?.dueDate ?? null,
+    ...edits,
+  };
   const [tried, setTried] = useState(false);
   const { check, ...summary } = useTextField('summary', {
     initial: outcome?.summary ?? '',
     optional: true,
   });
+  const readOnly = useReadOnlyReason();
   const task = useTask();
   // Someone who has gone, even while this sheet is open, can't take the action.
   const assigneeId = useActiveParticipants().find((participant) => participant.id === chosenId)?.id;
@@ -46,11 +63,11 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
 
   return (
     <Sheet
-      title={outcome ? t('outcome.edit') : t(`outcome.mark.${type}`)}
+      title={message.outcome ? t('outcome.edit') : t(`outcome.mark.${type}`)}
       quote={plainText(message.body)}
       unsaved={summary.value !== (outcome?.summary ?? '')}
     >
-      {outcome && (
+      {message.outcome && (
         <Choice
           label={t('outcome.type')}
           options={OUTCOME_TYPES.map((value) => ({
@@ -59,19 +76,19 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
             icon: OUTCOME_LOOK[value].icon,
           }))}
           value={type}
-          onChange={setType}
+          onChange={(chosen) => edit({ type: chosen })}
         />
       )}
       {type === 'action' && (
         <>
           <AssigneeChoice
             value={assigneeId}
-            onChange={setChosenId}
+            onChange={(chosen) => edit({ chosenId: chosen })}
             error={tried && lacksAssignee ? t('outcome.assigneeProblem') : null}
           />
           <DueDateChoice
             value={dueDate}
-            onChange={setDueDate}
+            onChange={(chosen) => edit({ dueDate: chosen })}
             error={tried && halfTypedDate ? t('outcome.dateProblem') : null}
           />
         </>
@@ -83,8 +100,14 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
         onSubmitEditing={save}
         {...summary}
       />
-      <ErrorText>{task.error}</ErrorText>
-      <Button variant="main" label={t('common.save')} busy={task.busy} onPress={save} />
+      <ErrorText>{readOnly ?? task.error}</ErrorText>
+      <Button
+        variant="main"
+        label={t('common.save')}
+        busy={task.busy}
+        disabled={readOnly !== null}
+        onPress={save}
+      />
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ export function LeaveSheet(): ReactNode {
       title={t('room.leaveTitle', { title })}
       body={t('room.leaveBody')}
       label={t('room.leave')}
-      onConfirm={() => sync.leaveRoom(id).then(goTo.rooms)}
+      onConfirm={() => goTo.roomsAfter(sync.leaveRoom(id), id)}
     />
   );
 }

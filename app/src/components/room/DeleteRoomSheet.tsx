@@ -26,7 +26,7 @@ export function DeleteRoomSheet(): ReactNode {
       body={t('room.deleteBody')}
       label={t('room.delete')}
       disabled={foldText(typed) !== foldText(title)}
-      onConfirm={() => sync.deleteRoom(id, typed).then(goTo.rooms)}
+      onConfirm={() => goTo.roomsAfter(sync.deleteRoom(id, typed), id)}
     >
       {(confirm) => (
         <Field

@@ -38,8 +38,8 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
       <Confirm
         danger
         title={t('roomForm.discardTitle')}
-        body={t('roomForm.discardBody')}
-        label={t('roomForm.discard')}
+        body={t('common.unsaved')}
+        label={t('common.discard')}
         onConfirm={async () => leave()}
       />,
     );

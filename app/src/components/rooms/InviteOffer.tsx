@@ -29,7 +29,7 @@ export function InviteOffer({ invite }: { invite: SecretLink }): ReactNode {
   }, [answeredInOtherTab]);
 
   const join = (): Promise<void> =>
-    sync.joinRoom(secret).then(goTo.room, (error: unknown) => {
+    goTo.roomAfter(sync.joinRoom(secret)).catch((error: unknown) => {
       setStale(hasCode(error, 'invite_invalid'));
       throw error;
     });

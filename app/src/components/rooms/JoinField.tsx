@@ -16,10 +16,7 @@ export function JoinField(): ReactNode {
 
   const join = (): void => {
     if (blank) return;
-    task.run(async () => {
-      goTo.room(await sync.joinRoom(code));
-      setCode('');
-    });
+    task.run(() => goTo.roomAfter(sync.joinRoom(code)).then(() => setCode('')), { name: 'join' });
   };
 
   return (
@@ -45,6 +42,7 @@ export function JoinField(): ReactNode {
             size={20}
             label={t('join.action')}
             disabled={blank}
+            busy={task.waitingFor === 'join'}
             onPress={join}
           />
         }

@@ -7,7 +7,7 @@ import { useDates } from '@/hooks/useDates';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useClock } from '@/stores/clock';
 import { useSync } from '@/stores/sync';
-import { RADIUS, scaled, themedStyles } from '@/theme';
+import { scaled, themedStyles } from '@/theme';
 import { shortCount } from '@/utils/counts';
 
 interface Props {

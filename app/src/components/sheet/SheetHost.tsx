@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, ErrorText, Row } from '@/components/controls';
 import { SlideIn } from '@/components/frame/SlideIn';
 import { useLayout } from '@/hooks/useLayout';
 import { AboveKeyboard, SheetScrollView } from '@/platform/keyboard';
+import { wasKeyForInputMethod } from '@/platform/keys';
 import { closeSheet, useSheet, type OpenSheet, type Point } from '@/stores/sheet';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
 import { Backdrop } from './Backdrop';
@@ -21,7 +24,13 @@ function beside({ x, y }: Point, width: number, height: number): ViewStyle {
   return { position: 'absolute', width: SIZE.sidebar, left, ...side, maxHeight };
 }
 
-function SheetFrame({ content, at, unsaved }: OpenSheet): ReactNode {
+interface FrameProps extends OpenSheet {
+  asking: boolean;
+  onDismiss: () => void;
+}
+
+function SheetFrame({ content, at, unsaved, asking, onDismiss }: FrameProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -37,10 +46,16 @@ function SheetFrame({ content, at, unsaved }: OpenSheet): ReactNode {
   return (
     <AboveKeyboard style={[styles.stage, hasSidebar && styles.centred, !popover && styles.scrim]}>
       <SlideIn
-        onAccessibilityEscape={closeSheet}
+        onAccessibilityEscape={onDismiss}
         style={[styles.surface, shape, popover || margins]}
       >
         <SheetScrollView keyboardShouldPersistTaps="handled">{content}</SheetScrollView>
+        {asking && unsaved && (
+          <Row wrap style={styles.question}>
+            <ErrorText>{t('common.unsaved')}</ErrorText>
+            <Button variant="plain" label={t('common.discard')} onPress={closeSheet} />
+          </Row>
+        )}
       </SlideIn>
       <Backdrop onPress={unsaved ? Keyboard.dismiss : closeSheet} />
     </AboveKeyboard>
@@ -50,7 +65,14 @@ function SheetFrame({ content, at, unsaved }: OpenSheet): ReactNode {
 /** Shows the open sheet: from the bottom on a phone, and as a dialog or popover when wide. */
 export function SheetHost(): ReactNode {
   const sheet = useSheet((state) => state.sheet);
+  const [askedId, setAskedId] = useState<number>();
   if (!sheet) return null;
+  // Escape and Android's Back ask before they throw typed text away.
+  const dismiss = (): void => {
+    if (wasKeyForInputMethod()) return;
+    if (sheet.unsaved) setAskedId(sheet.id);
+    else closeSheet();
+  };
   return (
     <Modal
       // A new dialog moves the browser's focus into it; iOS must keep the modal it has.
@@ -60,18 +82,26 @@ export function SheetHost(): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-labelledby={SHEET_TITLE_ID}
-      onRequestClose={closeSheet}
+      onRequestClose={dismiss}
     >
-      <SheetFrame key={sheet.id} {...sheet} />
+      <SheetFrame key={sheet.id} {...sheet} asking={askedId === sheet.id} onDismiss={dismiss} />
     </Modal>
   );
 }
 
-const useStyles = themedStyles(({ scrim, canvas, outline }) => ({
+const useStyles = themedStyles(({ scrim, canvas, line, outline }) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   scrim: { backgroundColor: scrim },
   surface: { zIndex: 1, flexShrink: 1, overflow: 'hidden', backgroundColor: canvas },
+  question: {
+    justifyContent: 'space-between',
+    paddingLeft: 20,
+    paddingRight: 10,
+    paddingVertical: 4,
+    borderTopWidth: 1,
+    borderColor: line,
+  },
   bottom: { borderTopLeftRadius: RADIUS.bubble, borderTopRightRadius: RADIUS.bubble },
   dialog: {
     width: SIZE.form + 60,
