@@ -106,7 +106,7 @@ test('a slow leave or join leaves me on the screen that I went to', async ({ ser
   const joining = await holdNext(page, 'api/join', () => joinWith(page, room.code));
   await expect(button(page, 'Join')).toHaveAttribute('aria-busy', 'true');
   await expect(heading(page, 'Settings')).toBeVisible();
-  await button(page, 'New room').click();
+  await button(page, 'Create').first().click();
   await joining.continue();
   await expect(field(page, 'Join with invite')).toHaveValue('');
   await expect(heading(page, 'New room')).toBeVisible();
