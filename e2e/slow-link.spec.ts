@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { expect, meeting, test } from './support';
-import { field, heading, joinWith } from './support/access';
+import { askForCode, field, heading, joinWith, newEmail } from './support/access';
 import { chooseInMessageMenu, filterTab, pane, sheet, toast } from './support/outcomes';
 import { button, chooseInRoomMenu, message, note, roomLink, seedNotes } from './support/room';
 
@@ -136,4 +136,14 @@ test('a failed mark’s error goes once the message is marked', async ({ server,
   await expect(row.getByRole('alert')).toHaveText('No connection');
   await room.mark(room.members[0], said[0].id, { type: 'decision' });
   await expect(row.getByRole('alert')).toBeHidden();
+});
+
+test('a code typed while a new one is asked for is kept', async ({ server, open }) => {
+  const page = await open(null, '/');
+  await askForCode(page, server, newEmail());
+  const asking = await holdNext(page, 'auth/code', () => button(page, 'Send a new code').click());
+  await field(page, 'Code').fill('123456');
+  await asking.continue();
+  await expect(page.getByText('A new code is on its way.')).toBeVisible();
+  await expect(field(page, 'Code')).toHaveValue('123456');
 });

@@ -130,16 +130,18 @@ describe('links', () => {
     },
   );
 
-  test('an invite that arrives while a code is asked for does not divert the code', async () => {
+  test('an invite that arrives while a code is asked for diverts no address or code', async () => {
     const email = 'hurried@example.test';
     launchApp();
     await fill('Server address', server.url);
     await fill('E-mail address', email);
-    const { code } = await server.signInMail(email, async () => {
+    await server.signInMail(email, async () => {
       await tap('Send code');
       system.openLink(STRANGE_INVITE);
     });
+    const { code } = await server.signInMail(email, () => tap('Send a new code'));
     await fill('Code', code);
+    await see('A new code is on its way.');
     await tap('Sign in');
     await eventually(() => screen.getByLabelText('Display name'));
   });

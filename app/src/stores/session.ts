@@ -15,7 +15,7 @@ export const { api } = session;
 export const restoreSession = (): Promise<void> => session.restore();
 export const setServerUrl = (typed: string): boolean => session.setServerUrl(typed);
 export const requestCode = (email: string, language: string): Promise<CodeDelivery> =>
-  api.requestCode(email, language);
+  session.requestCode(email, language);
 export const signIn = (proof: SignInProof): Promise<void> => session.signIn(proof);
 export const rename = (displayName: string): Promise<void> => session.rename(displayName);
 export const signOut = (): Promise<void> => session.signOut();

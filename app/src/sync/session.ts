@@ -1,4 +1,4 @@
-import type { SignInProof, User } from '@meeting/core';
+import type { CodeDelivery, SignInProof, User } from '@meeting/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi, type Api } from '@/api/client';
 import { hasCode } from '@/api/errors';
@@ -59,7 +59,7 @@ export class Session {
     return (this.restoring ??= this.begin());
   }
 
-  /** Only fills in the form. Anyone can send a link, so no code or token follows its address. */
+  /** Only fills in the form. Anyone can send a link, so nothing is sent to its address. */
   suggestServerUrl(address: string): boolean {
     const serverUrl = parseServerUrl(address);
     if (serverUrl === null || this.store.getState().token !== null) return false;
@@ -75,9 +75,13 @@ export class Session {
     return true;
   }
 
+  requestCode(email: string, language: string): Promise<CodeDelivery> {
+    return this.signInApi().requestCode(email, language);
+  }
+
   async signIn(proof: SignInProof): Promise<void> {
     const serverUrl = this.chosenServerUrl;
-    const { token, user } = await this.apiFor(() => ({ serverUrl, token: null })).verify(proof);
+    const { token, user } = await this.signInApi().verify(proof);
     // A magic link can be opened while someone is signed in.
     const previous = this.store.getState().user;
     if (previous) await this.signOut({ keepUnsent: previous.id === user.id });
@@ -116,6 +120,11 @@ export class Session {
     if (token !== this.store.getState().token) return;
     const isReplaced = stored !== null && stored !== 'lapsed' && stored.token !== token;
     await (isReplaced ? this.adopt(stored) : this.save('lapsed'));
+  }
+
+  private signInApi(): Api {
+    const serverUrl = this.chosenServerUrl;
+    return this.apiFor(() => ({ serverUrl, token: null }));
   }
 
   private async begin(): Promise<void> {

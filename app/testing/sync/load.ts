@@ -36,7 +36,7 @@ export async function expectBoundedMemory(server: ProbedServer, work: () => Prom
 
 async function tabOn(server: ServerProcess, email: string, roomId: string) {
   const tab = await openTab(server.url);
-  const { code } = await server.signInMail(email, () => tab.session.api.requestCode(email, 'en'));
+  const { code } = await server.signInMail(email, () => tab.session.requestCode(email, 'en'));
   await tab.session.signIn({ email, code });
   await tab.network.settle();
   await tab.show(roomId);

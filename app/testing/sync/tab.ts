@@ -80,7 +80,7 @@ export async function openTab(serverUrl: string, options: TabOptions = {}) {
       await network.settle();
     },
     async signIn(email: string) {
-      await session.api.requestCode(email, 'en');
+      await session.requestCode(email, 'en');
       await session.signIn({ email, code: '000000' });
       await network.settle();
     },

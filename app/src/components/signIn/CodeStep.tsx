@@ -32,7 +32,8 @@ export function CodeStep({ email, delivery, onBack }: Props): ReactNode {
   const resend = (): void =>
     task.run(async () => {
       await requestCode(email, language);
-      setTyped('');
+      // On a slow link, the new code may be typed before this answer comes.
+      setTyped((now) => (now === typed ? '' : now));
       setNote('resent');
     });
 
