@@ -1,4 +1,4 @@
-import type { Message, Outcome } from '@meeting/core';
+import type { Message, Outcome, OutcomeInput } from '@meeting/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sync } from '@/stores/sync';
@@ -20,27 +20,25 @@ export function useMarkingTask({ outcome }: Message): Task {
 
 /** Each offers Undo if it loses anything. */
 interface Marking {
+  mark: (input: OutcomeInput) => Promise<void>;
   markDecision: () => Promise<void>;
   clear: () => Promise<void>;
 }
 
 export function useMarking({ roomId, id, outcome }: Message): Marking {
   const { t } = useTranslation();
-  const label = t('common.undo');
+  const undo = { label: t('common.undo'), accept: () => sync.restoreOutcome(roomId, id) };
+  const mark: Marking['mark'] = async (input) => {
+    await sync.markOutcome(roomId, id, input);
+    const endsAction = outcome?.type === 'action' && input.type === 'decision';
+    if (endsAction) showToast(t('outcome.nowDecision'), undo);
+  };
   return {
-    async markDecision() {
-      await sync.markOutcome(roomId, id, { type: 'decision', summary: outcome?.summary });
-      if (outcome?.type !== 'action') return;
-      const { type, summary, assigneeParticipantId, dueDate, done } = outcome;
-      const accept = async (): Promise<void> => {
-        await sync.markOutcome(roomId, id, { type, summary, assigneeParticipantId, dueDate });
-        if (done) await sync.tickOutcome(roomId, id, true);
-      };
-      showToast(t('outcome.nowDecision'), { label, accept });
-    },
+    mark,
+    markDecision: () => mark({ type: 'decision', summary: outcome?.summary }),
     async clear() {
       await sync.clearOutcome(roomId, id);
-      showToast(t('outcome.cleared'), { label, accept: () => sync.restoreOutcome(roomId, id) });
+      showToast(t('outcome.cleared'), undo);
     },
   };
 }

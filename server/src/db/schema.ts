@@ -165,7 +165,7 @@ export interface Tables {
   agentCredentials: AgentCredentialRow;
   messages: MessageRow;
   outcomes: OutcomeRow;
-  /** Each message's last cleared outcome, for Undo. */
+  /** For Undo: each message's outcome that was just cleared, or changed to a decision. */
   clearedOutcomes: OutcomeRow & { clearedAt: string };
   reports: ReportRow;
   blocks: BlockRow;

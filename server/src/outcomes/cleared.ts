@@ -6,13 +6,21 @@ const KEPT_MS = 10 * 60_000;
 
 const keptSince = (): string => new Date(Date.now() - KEPT_MS).toISOString();
 
-export async function keepCleared(db: Db, outcome: OutcomeRow, clearedAt: string): Promise<void> {
+/** Clears a message's outcome and keeps it aside. False if there was none. */
+export async function clearForUndo(db: Db, messageId: string, clearedAt: string): Promise<boolean> {
+  const outcome = await db
+    .deleteFrom('outcomes')
+    .where('messageId', '=', messageId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!outcome) return false;
   const row = { ...outcome, clearedAt };
   await db
     .insertInto('clearedOutcomes')
     .values(row)
     .onConflict((conflict) => conflict.column('messageId').doUpdateSet(row))
     .execute();
+  return true;
 }
 
 export async function takeCleared(db: Db, messageId: string): Promise<OutcomeRow | undefined> {

@@ -8,7 +8,7 @@ import { requireSpace } from '../rooms/capacity';
 import { changeRoom } from '../rooms/change';
 import type { RoomChange } from '../rooms/room-change';
 import type { Services } from '../services';
-import { keepCleared, takeCleared } from './cleared';
+import { clearForUndo, takeCleared } from './cleared';
 
 export interface Target {
   access: Access;
@@ -55,6 +55,9 @@ export function mark(services: Services, target: Target, input: OutcomeInput): P
     const { db, room, now } = change;
     if (message.outcomeType === null) await requireSpaceForOutcome(change);
     const isAction = input.type === 'action';
+    // A decision drops an action's owner, date and tick. Any other mark ends an earlier Undo.
+    if (message.outcomeType === 'action' && !isAction) await clearForUndo(db, message.id, now);
+    else await takeCleared(db, message.id);
     await put(db, {
       messageId: message.id,
       roomId: room.id,
@@ -91,25 +94,17 @@ export function tick(services: Services, target: Target, done: boolean): Promise
 }
 
 export function clear(services: Services, target: Target): Promise<Message> {
-  return changeOutcome(services, target, async ({ db, now }, message) => {
-    const outcome = await db
-      .deleteFrom('outcomes')
-      .where('messageId', '=', message.id)
-      .returningAll()
-      .executeTakeFirst();
-    if (outcome) await keepCleared(db, outcome, now);
-    return outcome !== undefined;
-  });
+  return changeOutcome(services, target, ({ db, now }, { id }) => clearForUndo(db, id, now));
 }
 
-/** Undoes `clear` exactly. A mark that someone has made since is left as it is. */
+/** Undoes `clear`, or an action's change to a decision, exactly. A later mark stays as it is. */
 export function restore(services: Services, target: Target): Promise<Message> {
   return changeOutcome(services, target, async (change, message) => {
-    if (message.outcomeType !== null) return false;
-    await requireSpaceForOutcome(change);
+    const isMarked = message.outcomeType !== null;
+    if (!isMarked) await requireSpaceForOutcome(change);
     const outcome = await takeCleared(change.db, message.id);
-    if (!outcome) throw refuse('This message has no recently cleared outcome to restore.');
-    await put(change.db, outcome);
-    return true;
+    if (outcome) await put(change.db, outcome);
+    else if (!isMarked) throw refuse('This message has no recently cleared outcome to restore.');
+    return outcome !== undefined;
   });
 }

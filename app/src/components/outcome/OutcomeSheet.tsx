@@ -3,13 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Choice, ErrorText, Field } from '@/components/controls';
 import { Sheet } from '@/components/sheet';
-import { useLiveOutcome } from '@/hooks/useMarking';
+import { useLiveOutcome, useMarking } from '@/hooks/useMarking';
 import { useReadOnlyReason } from '@/hooks/useReadOnly';
 import { useActiveParticipants } from '@/hooks/useRoom';
 import { useTask } from '@/hooks/useTask';
 import { useTextField } from '@/hooks/useTextField';
 import { closeSheet } from '@/stores/sheet';
-import { sync } from '@/stores/sync';
 import { plainText } from '@/utils/markdown';
 import { AssigneeChoice } from './AssigneeChoice';
 import { DueDateChoice, type DueDateDraft } from './DueDateChoice';
@@ -29,8 +28,9 @@ interface Draft {
 
 export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   const { t } = useTranslation();
-  const { roomId, id } = message;
-  const outcome = useLiveOutcome(message) ?? message.outcome;
+  const live = useLiveOutcome(message);
+  const outcome = live ?? message.outcome;
+  const { mark } = useMarking({ ...message, outcome: live });
   const proposerId = message.proposes === 'action' ? message.participantId : undefined;
   // What I leave alone follows others' changes, so that Save doesn't undo them.
   const [edits, setEdits] = useState<Partial<Draft>>({});
@@ -54,11 +54,12 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   const halfTypedDate = type === 'action' && dueDate === undefined;
 
   const save = (): void => {
+    if (readOnly) return;
     setTried(true);
     if (!check() || lacksAssignee || halfTypedDate) return;
     const action = type === 'action' && { assigneeParticipantId: assigneeId, dueDate };
     const input = { type, summary: summary.value.trim() || null, ...action };
-    task.run(() => sync.markOutcome(roomId, id, input), { onDone: closeSheet });
+    task.run(() => mark(input), { onDone: closeSheet });
   };
 
   return (
