@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, ErrorText, Row } from '@/components/controls';
+import { Button, Column, ErrorText, Row } from '@/components/controls';
 import { SlideIn } from '@/components/frame/SlideIn';
 import { useLayout } from '@/hooks/useLayout';
 import { AboveKeyboard, SheetScrollView } from '@/platform/keyboard';
@@ -51,8 +51,10 @@ function SheetFrame({ content, at, unsaved, asking, onDismiss }: FrameProps): Re
       >
         <SheetScrollView keyboardShouldPersistTaps="handled">{content}</SheetScrollView>
         {asking && unsaved && (
-          <Row wrap style={styles.question}>
-            <ErrorText>{t('common.unsaved')}</ErrorText>
+          <Row style={styles.question}>
+            <Column fill>
+              <ErrorText>{t('common.unsaved')}</ErrorText>
+            </Column>
             <Button variant="plain" label={t('common.discard')} onPress={closeSheet} />
           </Row>
         )}
@@ -95,7 +97,6 @@ const useStyles = themedStyles(({ scrim, canvas, line, outline }) => ({
   scrim: { backgroundColor: scrim },
   surface: { zIndex: 1, flexShrink: 1, overflow: 'hidden', backgroundColor: canvas },
   question: {
-    justifyContent: 'space-between',
     paddingLeft: 20,
     paddingRight: 10,
     paddingVertical: 4,
