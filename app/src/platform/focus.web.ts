@@ -28,3 +28,19 @@ export function recoverFocus(): void {
     holder?.focus({ preventScroll: true });
   });
 }
+
+// A control can go because it was pressed, as Undo does. It then shrinks to nothing.
+const pressed = new ResizeObserver((changes) => {
+  if (changes.some(({ target }) => !target.isConnected)) recoverFocus();
+});
+
+addEventListener('pointerdown', () => pressed.disconnect(), true);
+addEventListener(
+  'keydown',
+  ({ key, target }) => {
+    if (key !== 'Enter' && key !== ' ') return;
+    pressed.disconnect();
+    if (target instanceof Element) pressed.observe(target);
+  },
+  true,
+);

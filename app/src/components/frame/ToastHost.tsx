@@ -24,7 +24,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const acceptByKey = useEffectEvent(accept);
 
   useEffect(() => announce(text), [text]);
-  useEffect(() => onUndoKey(acceptByKey), []);
+  useEffect(() => offer && onUndoKey(acceptByKey), [offer]);
   useEffect(() => {
     if (held) return;
     const timer = setTimeout(hideToast, offer ? OFFERED_MS : SHOWN_MS);
