@@ -8,7 +8,11 @@ import { useTask, type Task } from './useTask';
 
 /** For a sheet, which holds its message as it was when the sheet opened. */
 export const useLiveOutcome = (message: Message): Outcome | null =>
-  useRoom(({ marked }) => marked.find(({ id }) => id === message.id)?.outcome ?? null);
+  useRoom(({ marked, omitted }) => {
+    // What the cache had no room for still stands.
+    if (omitted?.some(({ seq }) => seq === message.seq)) return message.outcome;
+    return marked.find(({ id }) => id === message.id)?.outcome ?? null;
+  });
 
 /** The task of a message's own controls. Its error goes once the outcome changes. */
 export function useMarkingTask({ outcome }: Message): Task {

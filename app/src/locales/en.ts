@@ -255,6 +255,7 @@ export const en = {
     clear: 'Clear mark',
     nowDecision: 'Changed to a decision.',
     cleared: 'Mark cleared.',
+    clearedMeanwhile: 'Someone has cleared this mark. Save marks the message again.',
     ticked: 'Action item done.',
     markedBy: 'marked by {{name}}',
     markedByMe: 'marked by you',

@@ -19,6 +19,8 @@ export interface OpenSheet {
   at?: Point;
   /** Holds typed text, which a stray tap beside it must not throw away. */
   unsaved?: boolean;
+  /** Someone has tried to leave that text. */
+  asking?: boolean;
 }
 
 // One sheet at a time, owned by no list row: it outlives scrolling, and iOS can't swap two modals.
@@ -36,4 +38,9 @@ export function markSheetUnsaved(unsaved: boolean): void {
 
 export function closeSheet(): void {
   useSheet.setState({ sheet: null });
+}
+
+/** For Escape and Back, which ask before they throw typed text away. */
+export function dismissSheet(): void {
+  useSheet.setState(({ sheet }) => ({ sheet: sheet?.unsaved ? { ...sheet, asking: true } : null }));
 }

@@ -1,7 +1,7 @@
 import { OUTCOME_TYPES, type Message, type OutcomeType } from '@meeting/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Choice, ErrorText, Field } from '@/components/controls';
+import { Button, Choice, ErrorText, Field, Notice } from '@/components/controls';
 import { Sheet } from '@/components/sheet';
 import { useLiveOutcome, useMarking } from '@/hooks/useMarking';
 import { useReadOnlyReason } from '@/hooks/useReadOnly';
@@ -101,6 +101,7 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
         onSubmitEditing={save}
         {...summary}
       />
+      {message.outcome && !live && <Notice text={t('outcome.clearedMeanwhile')} />}
       <ErrorText>{readOnly ?? task.error}</ErrorText>
       <Button
         variant="main"

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { SlideIn } from '@/components/frame/SlideIn';
 import { useLayout } from '@/hooks/useLayout';
 import { AboveKeyboard, SheetScrollView } from '@/platform/keyboard';
 import { wasKeyForInputMethod } from '@/platform/keys';
-import { closeSheet, useSheet, type OpenSheet, type Point } from '@/stores/sheet';
+import { closeSheet, dismissSheet, useSheet, type OpenSheet, type Point } from '@/stores/sheet';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
 import { Backdrop } from './Backdrop';
 import { SHEET_TITLE_ID } from './Sheet';
@@ -24,12 +24,7 @@ function beside({ x, y }: Point, width: number, height: number): ViewStyle {
   return { position: 'absolute', width: SIZE.sidebar, left, ...side, maxHeight };
 }
 
-interface FrameProps extends OpenSheet {
-  asking: boolean;
-  onDismiss: () => void;
-}
-
-function SheetFrame({ content, at, unsaved, asking, onDismiss }: FrameProps): ReactNode {
+function SheetFrame({ content, at, unsaved, asking }: OpenSheet): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -46,7 +41,7 @@ function SheetFrame({ content, at, unsaved, asking, onDismiss }: FrameProps): Re
   return (
     <AboveKeyboard style={[styles.stage, hasSidebar && styles.centred, !popover && styles.scrim]}>
       <SlideIn
-        onAccessibilityEscape={onDismiss}
+        onAccessibilityEscape={dismissSheet}
         style={[styles.surface, shape, popover || margins]}
       >
         <SheetScrollView keyboardShouldPersistTaps="handled">{content}</SheetScrollView>
@@ -67,13 +62,9 @@ function SheetFrame({ content, at, unsaved, asking, onDismiss }: FrameProps): Re
 /** Shows the open sheet: from the bottom on a phone, and as a dialog or popover when wide. */
 export function SheetHost(): ReactNode {
   const sheet = useSheet((state) => state.sheet);
-  const [askedId, setAskedId] = useState<number>();
   if (!sheet) return null;
-  // Escape and Android's Back ask before they throw typed text away.
   const dismiss = (): void => {
-    if (wasKeyForInputMethod()) return;
-    if (sheet.unsaved) setAskedId(sheet.id);
-    else closeSheet();
+    if (!wasKeyForInputMethod()) dismissSheet();
   };
   return (
     <Modal
@@ -86,7 +77,7 @@ export function SheetHost(): ReactNode {
       aria-labelledby={SHEET_TITLE_ID}
       onRequestClose={dismiss}
     >
-      <SheetFrame key={sheet.id} {...sheet} asking={askedId === sheet.id} onDismiss={dismiss} />
+      <SheetFrame key={sheet.id} {...sheet} />
     </Modal>
   );
 }
