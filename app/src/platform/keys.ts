@@ -8,7 +8,7 @@ export const readComposerKey: (event: TextInputKeyPressEvent) => ComposerKey | n
 /** Whether the latest key press only confirmed or cancelled an input method's word. */
 export const wasKeyForInputMethod = (): boolean => false;
 
-/** Hears Ctrl+Z or ⌘Z until the returned function is called. A field keeps it for later typing. */
+/** Listens for Ctrl+Z or ⌘Z outside text fields, until the returned function is called. */
 export const onUndoKey: (undo: () => void) => () => void = () => () => {};
 
 export const pressOnSpace: object = {};

@@ -28,19 +28,14 @@ export function readComposerKey({ nativeEvent: event }: KeyboardEvent): Composer
 }
 
 export function onUndoKey(undo: () => void): () => void {
-  let hasTyped = false;
   const listen = (event: globalThis.KeyboardEvent): void => {
     const isUndo = (event.ctrlKey || event.metaKey) && !event.shiftKey && /^z$/i.test(event.key);
-    if (!isUndo || (hasTyped && document.activeElement?.matches('input, textarea'))) return;
+    if (!isUndo || document.activeElement?.matches('input, textarea')) return;
     event.preventDefault();
     undo();
   };
-  const listening = new AbortController();
-  // A field lets no key bubble.
-  const options = { capture: true, signal: listening.signal };
-  addEventListener('input', () => (hasTyped = true), options);
-  addEventListener('keydown', listen, options);
-  return () => listening.abort();
+  addEventListener('keydown', listen);
+  return () => removeEventListener('keydown', listen);
 }
 
 /** react-native-web presses only buttons on Space, not checkboxes, switches, radios or tabs. */
@@ -48,6 +43,6 @@ export const pressOnSpace = {
   onKeyDown(event: KeyboardEvent<HTMLElement>): void {
     if (event.key !== ' ' || event.currentTarget.role === 'button') return;
     event.preventDefault();
-    event.currentTarget.click();
+    if (!event.repeat) event.currentTarget.click();
   },
 };

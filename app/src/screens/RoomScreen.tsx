@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,6 @@ import type { Routes } from '@/config/routes';
 import { useIsGathering } from '@/hooks/useIsGathering';
 import { useLayout } from '@/hooks/useLayout';
 import { AboveKeyboard } from '@/platform/keyboard';
-import { dismissSheet, useSheet } from '@/stores/sheet';
 import { OUTCOME_FILTERS, type OutcomeFilter } from '@/utils/outcomes';
 
 export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room'>): ReactNode {
@@ -25,10 +24,6 @@ export function RoomScreen({ route, navigation }: StackScreenProps<Routes, 'Room
   const filter = OUTCOME_FILTERS.find((known) => known === route.params.filter);
   const setFilter = (next: OutcomeFilter | undefined): void =>
     navigation.setParams({ filter: next });
-
-  // The browser's Back goes past an open sheet, straight to the screen under it.
-  const sheetIsUnsaved = useSheet(({ sheet }) => sheet?.unsaved === true);
-  usePreventRemove(focused && sheetIsUnsaved, dismissSheet);
 
   const toRooms = hasSidebar ? undefined : () => navigation.popToTop();
   const showSent = (): void => {

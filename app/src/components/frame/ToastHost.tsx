@@ -5,6 +5,7 @@ import { Button, Text } from '@/components/controls';
 import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
 import { announce } from '@/platform/announce';
+import { passFocusOn } from '@/platform/focus';
 import { hasKeyboard, onUndoKey } from '@/platform/keys';
 import { hideToast, useToast, type Toast } from '@/stores/toast';
 import { RADIUS, SIZE, themedStyles } from '@/theme';
@@ -20,11 +21,15 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const text = task.error ?? toast.text;
   const [focused, setFocused] = useState(false);
   const held = focused || task.busy;
-  const accept = (): void => offer && task.run(offer.accept, { onDone: hideToast });
+  const accept = (): void => {
+    if (!offer) return;
+    passFocusOn();
+    task.run(offer.accept, { onDone: hideToast });
+  };
   const acceptByKey = useEffectEvent(accept);
 
   useEffect(() => announce(text), [text]);
-  useEffect(() => offer && onUndoKey(acceptByKey), [offer]);
+  useEffect(() => onUndoKey(acceptByKey), []);
   useEffect(() => {
     if (held) return;
     const timer = setTimeout(hideToast, offer ? OFFERED_MS : SHOWN_MS);

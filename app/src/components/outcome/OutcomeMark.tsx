@@ -6,6 +6,7 @@ import { Icon, IconButton } from '@/components/controls';
 import { MessageTouchContext } from '@/components/message/MessageTouch';
 import { useWhileLive } from '@/hooks/useReadOnly';
 import type { Task } from '@/hooks/useTask';
+import { passFocusOn } from '@/platform/focus';
 import { sync } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
 import { SIZE } from '@/theme';
@@ -23,6 +24,7 @@ function ActionTick({ message, task }: Props): ReactNode {
   const { done } = message.outcome;
   const tick = (to: boolean): Promise<void> => sync.tickOutcome(message.roomId, message.id, to);
   const toggle = async (): Promise<void> => {
+    passFocusOn();
     await tick(!done);
     // A ticked item leaves the open lists, so this is the way back.
     if (!done)
