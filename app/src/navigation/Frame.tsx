@@ -16,7 +16,7 @@ import { recoverFocus } from '@/platform/focus';
 import { onNotificationOpened } from '@/platform/notifications';
 import { useSpokenAlert } from '@/platform/useSpokenAlert';
 import { useLinks } from '@/stores/links';
-import { closeSheet, openSheet, useSheet } from '@/stores/sheet';
+import { dismissSheet, openSheet, useSheet } from '@/stores/sheet';
 import { sync, useSync } from '@/stores/sync';
 import { hideToast } from '@/stores/toast';
 import { SIZE, themedStyles } from '@/theme';
@@ -54,7 +54,7 @@ export function Frame({ route, children }: Props): ReactNode {
   const roomId = route && roomIdOf(route);
 
   useEffect(() => (roomId ? sync.watchRoom(roomId) : undefined), [roomId]);
-  useEffect(() => closeSheet, [route?.key]);
+  useEffect(() => dismissSheet, [route?.key]);
   useEffect(() => hideToast, [roomId]);
   useEffect(recoverFocus, [route?.key, sheetIsOpen]);
   useSpokenAlert(useIsOffline() ? t('common.offline') : null);

@@ -40,7 +40,7 @@ export function closeSheet(): void {
   useSheet.setState({ sheet: null });
 }
 
-/** For Escape and Back, which ask before they throw typed text away. */
+/** For Escape, Back and a change of screen: a sheet that holds typed text stays, and asks. */
 export function dismissSheet(): void {
   useSheet.setState(({ sheet }) => ({ sheet: sheet?.unsaved ? { ...sheet, asking: true } : null }));
 }

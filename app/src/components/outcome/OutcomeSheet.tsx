@@ -29,7 +29,9 @@ interface Draft {
 export function OutcomeSheet({ message, initialType }: Props): ReactNode {
   const { t } = useTranslation();
   const live = useLiveOutcome(message);
-  const outcome = live ?? message.outcome;
+  // If someone clears it, the form keeps what it last was.
+  const [outcome, setOutcome] = useState(message.outcome);
+  if (live && live !== outcome) setOutcome(live);
   const { mark } = useMarking({ ...message, outcome: live });
   const proposerId = message.proposes === 'action' ? message.participantId : undefined;
   // What I leave alone follows others' changes, so that Save doesn't undo them.
@@ -101,7 +103,7 @@ export function OutcomeSheet({ message, initialType }: Props): ReactNode {
         onSubmitEditing={save}
         {...summary}
       />
-      {message.outcome && !live && <Notice text={t('outcome.clearedMeanwhile')} />}
+      {outcome && !live && <Notice text={t('outcome.clearedMeanwhile')} />}
       <ErrorText>{readOnly ?? task.error}</ErrorText>
       <Button
         variant="main"

@@ -10,6 +10,7 @@ import { useGoTo } from '@/hooks/useGoTo';
 import { useTask } from '@/hooks/useTask';
 import { useTextField } from '@/hooks/useTextField';
 import { hasKeyboard } from '@/platform/keys';
+import { useUnloadWarning } from '@/platform/useUnloadWarning';
 import { openSheet } from '@/stores/sheet';
 import { filledItems, isSoundItem, toItemInput, type AgendaDraftItem } from '@/utils/agendaDraft';
 
@@ -31,7 +32,9 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
   const firstItem = useRef<TextInput>(null);
   const task = useTask();
 
-  usePreventRemove(title.value !== opened.title || items !== opened.items, ({ data }) => {
+  const unsaved = title.value !== opened.title || items !== opened.items;
+  useUnloadWarning(unsaved);
+  usePreventRemove(unsaved, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (saved.current) return leave();
     openSheet(

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { SWRConfig } from 'swr';
 import { RoomIdContext, useRoomId } from '@/hooks/useRoom';
-import { openSheet } from '@/stores/sheet';
+import { closeSheet, openSheet } from '@/stores/sheet';
 import { useSync } from '@/stores/sync';
 
 // Whatever was fetched about the room goes when its screen or sheet does.
@@ -23,12 +23,17 @@ export function RoomScope({ roomId, fallback, children }: Props): ReactNode {
   );
 }
 
-/** Like `openSheet`, for content that reads the room. */
+function CloseSheet(): ReactNode {
+  useEffect(closeSheet, []);
+  return null;
+}
+
+/** Like `openSheet`, for content that reads the room. It closes when the room goes. */
 export function useRoomSheet(): typeof openSheet {
   const roomId = useRoomId();
   return (content, at) =>
     openSheet(
-      <RoomScope roomId={roomId} fallback={null}>
+      <RoomScope roomId={roomId} fallback={<CloseSheet />}>
         {content}
       </RoomScope>,
       at,

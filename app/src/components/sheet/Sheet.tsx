@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row, Text } from '@/components/controls';
+import { useUnloadWarning } from '@/platform/useUnloadWarning';
 import { closeSheet, markSheetUnsaved } from '@/stores/sheet';
 
 /** The element that names the open dialog. */
@@ -20,6 +21,7 @@ interface Props {
 export function Sheet({ title, body, quote, unsaved = false, children }: Props): ReactNode {
   const { t } = useTranslation();
   useEffect(() => markSheetUnsaved(unsaved), [unsaved]);
+  useUnloadWarning(unsaved);
   return (
     <Column gap={20} style={styles.sheet}>
       <Column gap={4}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -62,6 +62,8 @@ function SheetFrame({ content, at, unsaved, asking }: OpenSheet): ReactNode {
 /** Shows the open sheet: from the bottom on a phone, and as a dialog or popover when wide. */
 export function SheetHost(): ReactNode {
   const sheet = useSheet((state) => state.sheet);
+  // No sheet is left for whoever signs in next.
+  useEffect(() => closeSheet, []);
   if (!sheet) return null;
   const dismiss = (): void => {
     if (!wasKeyForInputMethod()) dismissSheet();
