@@ -47,6 +47,7 @@ const regionOf = (element: Element): Element | null => element.closest('[role=co
 export function passFocusOn(): void {
   const control = document.querySelector(':focus-visible');
   if (!control) return;
+  const { ariaChecked } = control;
   const region = regionOf(control);
   const { top } = control.getBoundingClientRect();
   const distance = (box: Element): number => Math.abs(box.getBoundingClientRect().top - top);
@@ -59,7 +60,9 @@ export function passFocusOn(): void {
   const watcher = new ResizeObserver(() => {
     if (control.isConnected) return;
     watcher.disconnect();
-    refocus(() => nearestBox() ?? lastHeld('[role=article]'));
+    // A box that stayed to show its tick went for another reason, such as scrolling.
+    const wentByPress = control.ariaChecked === ariaChecked;
+    refocus(() => (wentByPress && nearestBox()) || lastHeld('[role=article]'));
   });
   watcher.observe(control);
   for (const movedOn of ['focusin', 'pointerdown'])

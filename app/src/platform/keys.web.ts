@@ -20,6 +20,18 @@ addEventListener(
   true,
 );
 
+// A press can move the focus, and a held Enter would then press whatever has it next.
+addEventListener(
+  'keydown',
+  (event) => {
+    if (event.key !== 'Enter' || !event.repeat || event.target instanceof HTMLTextAreaElement)
+      return;
+    event.preventDefault();
+    event.stopPropagation();
+  },
+  true,
+);
+
 export const wasKeyForInputMethod = (): boolean => forInputMethod;
 
 export function readComposerKey({ nativeEvent: event }: KeyboardEvent): ComposerKey | null {
