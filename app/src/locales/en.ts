@@ -255,7 +255,7 @@ export const en = {
     clear: 'Clear mark',
     nowDecision: 'Changed to a decision.',
     cleared: 'Mark cleared.',
-    clearedMeanwhile: 'Someone has cleared this mark. Saving will mark the message again.',
+    clearedMeanwhile: 'Someone has cleared this mark, or hidden its message.',
     ticked: 'Action item done.',
     markedBy: 'marked by {{name}}',
     markedByMe: 'marked by you',

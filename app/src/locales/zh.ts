@@ -247,7 +247,7 @@ export const zh: Translation = {
     clear: '清除标记',
     nowDecision: '已改为决定。',
     cleared: '标记已清除。',
-    clearedMeanwhile: '有人已清除此标记。保存会重新标记这条消息。',
+    clearedMeanwhile: '有人已清除此标记，或隐藏了这条消息。',
     ticked: '行动项已完成。',
     markedBy: '标记人：{{name}}',
     markedByMe: '标记人：我',
