@@ -16,6 +16,7 @@ import { ReportsScreen } from '@/screens/ReportsScreen';
 import { RoomScreen } from '@/screens/RoomScreen';
 import { RoomsScreen } from '@/screens/RoomsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { useSheetIsUnsaved } from '@/stores/sheet';
 import { Frame } from './Frame';
 
 const Stack = createStackNavigator<Routes>();
@@ -44,6 +45,7 @@ function Gate({ route, hostOnly = false, children }: GateProps): ReactNode {
 export function Screens(): ReactNode {
   const reducedMotion = useReducedMotion();
   const { hasSidebar } = useLayout();
+  const sheetIsUnsaved = useSheetIsUnsaved();
   return (
     <Stack.Navigator
       layout={({ state, children }) => <Frame route={state.routes[state.index]}>{children}</Frame>}
@@ -54,6 +56,7 @@ export function Screens(): ReactNode {
         animation: reducedMotion || hasSidebar ? 'none' : undefined,
         // A phone's hidden screen would lose its scroll position.
         detachPreviousScreen: Platform.OS === 'web',
+        keyboardHandlingEnabled: !sheetIsUnsaved,
         gestureEnabled: Platform.OS === 'ios',
       }}
     >

@@ -36,6 +36,9 @@ export function markSheetUnsaved(unsaved: boolean): void {
   useSheet.setState(({ sheet }) => ({ sheet: sheet && { ...sheet, unsaved } }));
 }
 
+/** Such a sheet outlives a change of screen, and keeps the focus. */
+export const useSheetIsUnsaved = (): boolean => useSheet(({ sheet }) => sheet?.unsaved ?? false);
+
 export function closeSheet(): void {
   useSheet.setState({ sheet: null });
 }

@@ -3,11 +3,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { ErrorText, Icon, Input, Row, Text, Touchable } from '@/components/controls';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { useLayout } from '@/hooks/useLayout';
 import { useMentionCompletion } from '@/hooks/useMentionCompletion';
 import { useIsLive, useRoomId } from '@/hooks/useRoom';
 import { useTextProblem } from '@/hooks/useTextField';
-import { hasKeyboard, readComposerKey } from '@/platform/keys';
+import { readComposerKey } from '@/platform/keys';
 import { sync, useSync } from '@/stores/sync';
 import { RADIUS, SIZE, TYPE, themedStyles } from '@/theme';
 import { MentionList } from './MentionList';
@@ -23,6 +24,7 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
   const { cramped } = useLayout();
   const text = useSync(({ drafts }) => drafts[roomId] ?? '');
   const input = useRef<TextInput>(null);
+  const autoFocus = useAutoFocus();
   const [focused, setFocused] = useState(false);
 
   const setText = (typed: string): void => {
@@ -76,7 +78,7 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
             aria-disabled={!live}
             placeholder={cramped ? t('composer.shortPlaceholder') : t('composer.placeholder')}
             readOnly={!live}
-            autoFocus={hasKeyboard()}
+            autoFocus={autoFocus}
             value={text}
             onChangeText={setText}
             onKeyPress={onKeyPress}

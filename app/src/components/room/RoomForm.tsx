@@ -6,10 +6,10 @@ import type { TextInput } from 'react-native';
 import { AgendaEditor, blankItem } from '@/components/agenda/AgendaEditor';
 import { Button, Column, ErrorText, Field } from '@/components/controls';
 import { Confirm } from '@/components/sheet';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useTask } from '@/hooks/useTask';
 import { useTextField } from '@/hooks/useTextField';
-import { hasKeyboard } from '@/platform/keys';
 import { useUnloadWarning } from '@/platform/useUnloadWarning';
 import { openSheet } from '@/stores/sheet';
 import { filledItems, isSoundItem, toItemInput, type AgendaDraftItem } from '@/utils/agendaDraft';
@@ -30,6 +30,7 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
   const [checked, setChecked] = useState(false);
   const saved = useRef(false);
   const firstItem = useRef<TextInput>(null);
+  const autoFocus = useAutoFocus();
   const task = useTask();
 
   const unsaved = title.value !== opened.title || items !== opened.items;
@@ -65,7 +66,7 @@ export function RoomForm({ initial, onSave }: Props): ReactNode {
       <Field
         label={t('roomForm.title')}
         placeholder={t('roomForm.titlePlaceholder')}
-        autoFocus={!initial && hasKeyboard()}
+        autoFocus={!initial && autoFocus}
         enterKeyHint="next"
         onSubmitEditing={() => firstItem.current?.focus()}
         {...title}
